@@ -16,7 +16,7 @@ export const SceneArt = memo(function SceneArt({ scene, width }: Props): ReactEl
   const { scheme } = useTheme();
   return (
     <Drawing
-      layers={SCENE_PICTURES[scene]}
+      layers={SCENE_PICTURES[scene]()}
       palette={PAINTS[scheme]}
       viewBox={SCENE_VIEW}
       style={{ width, height: width * 0.75 }}

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BandKey } from '../../types/reading';
 import { useTheme } from '../theme';
 import { Drawing } from './Drawing';
-import { SKY_PAINTS } from './skyPalette';
+import { skyPalette } from './skyPalette';
 import { SIDE_VIEW, SKY_SIDES, SKYLINE, SKYLINE_VIEW } from './skyPictures';
 
 /** The weather around the gauge. It covers a parent that has the band's tint. */
 export const SkyArt = memo(function SkyArt({ band }: { band: BandKey | null }): ReactElement {
-  const palette = SKY_PAINTS[band ?? 'Unknown'][useTheme().scheme];
+  const palette = skyPalette(band, useTheme().scheme, useWindowDimensions().fontScale);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       {band && (

@@ -8,6 +8,8 @@ export const PETAL = 'M0 0C-13 -9 -7 -20 0 -20S13 -9 0 0Z';
 export const CLOUD = 'M-18 0C-27 0 -26 -13 -16 -12C-15 -26 5 -27 8 -15C13 -18 20 -15 20 -10C27 -9 26 0 20 0Z';
 export const SPARKLE = 'M0 -6Q1 -1 6 0Q1 1 0 6Q-1 1 -6 0Q-1 -1 0 -6Z';
 export const HEART = 'M0 -5C4 -13 13 -9 11 -1Q9 5 1 10Q0 11 -1 10Q-9 5 -11 -1C-13 -9 -4 -13 0 -5Z';
+/** A smile, or a closed eye. */
+export const SMILE = 'M-3 0Q0 2 3 0Q2.5 2.5 0 2.5Q-2.5 2.5 -3 0Z';
 export const PIN = 'M-2 -1Q-15 -15 -15 -25C-15 -45 15 -45 15 -25Q15 -15 2 -1Q0 1 -2 -1Z';
 
 /** A rain tree's umbrella and its forked trunk, both placed by the foot. */

@@ -1,5 +1,6 @@
 import type { BandKey } from '../../types/reading';
 import type { Scheme } from '../../utils/bandLook';
+import { PAINTS } from './palette';
 
 function sky(far: string, near: string, cloud: string, gold = near, coral = near, tail = near) {
   return { far, near, cloud, gold, coral, tail };
@@ -7,11 +8,11 @@ function sky(far: string, near: string, cloud: string, gold = near, coral = near
 
 export type SkyPaint = keyof ReturnType<typeof sky>;
 
-/** Large text can cross any part of the sky, so the band's text keeps 4.5:1 on every one of these. */
-export const SKY_PAINTS: Record<BandKey | 'Unknown', Record<Scheme, Record<SkyPaint, string>>> = {
+/** The band's text keeps 4.5:1 on every one of these. */
+const SKY_PAINTS: Record<BandKey | 'Unknown', Record<Scheme, Record<SkyPaint, string>>> = {
   Normal: {
     light: sky('#D5EEE0', '#C6E6D4', '#FBFEFC', '#FFD65C', '#FFB9A3', '#94D6C4'),
-    dark: sky('#174032', '#1C4B3B', '#245646', '#775A08', '#A33F2E', '#2C6853'),
+    dark: sky('#174032', '#1C4B3B', '#245646', '#3D6540', '#156470', '#2A654F'),
   },
   Elevated: {
     light: sky('#FAE9C4', '#F5DFB0', '#FFF9EA', '#FFD470'),
@@ -27,3 +28,14 @@ export const SKY_PAINTS: Record<BandKey | 'Unknown', Record<Scheme, Record<SkyPa
   },
   Unknown: { light: sky('#E2E6E5', '#D9DFDE', '#F4F6F5'), dark: sky('#27383D', '#2D3F45', '#34474D') },
 };
+
+/** Clear air gets the kite's full colours, unless enlarged text may spread from the middle and cross it. */
+export function skyPalette(
+  band: BandKey | null,
+  scheme: Scheme,
+  fontScale: number,
+): Record<SkyPaint, string> {
+  const faint = SKY_PAINTS[band ?? 'Unknown'][scheme];
+  const { gold, coral } = PAINTS[scheme];
+  return band === 'Normal' && fontScale <= 1 ? { ...faint, gold, coral } : faint;
+}

@@ -1,7 +1,7 @@
 import type { BandKey } from '../../types/reading';
 import { fill, type Layer, line } from './layers';
-import { CANOPY, CLOUD, kite, PALM, storeys, TRUNK } from './motifs';
-import { box, disc, each, pill, put } from './shapes';
+import { CANOPY, CLOUD, kite, storeys, TRUNK } from './motifs';
+import { box, disc, dots, each, pill, put } from './shapes';
 import type { SkyPaint } from './skyPalette';
 
 type Picture = Layer<SkyPaint>[];
@@ -13,23 +13,21 @@ export const SKYLINE: Picture = [
   // Distant towers
   fill(
     'far',
-    each('-312 30 -250 16 -208 34 -172 24 -142 52 122 54 150 34 186 14 236 36 290 22', (x, y) =>
-      box(x, y, 26, 80),
-    ),
+    each('-312 30 -250 16 -208 34 -166 30 142 36 198 8 236 36 290 22', (x, y) => box(x, y, 26, 80)),
   ),
   // Housing blocks, trees and the ground
   fill(
     'near',
-    each('-290 36 -198 10 162 24 256 30', (x, y) => box(x, y, 34, 80) + box(x + 11, y - 5, 12, 8)),
-    each('-230 78 -146 78 222 78', (x, y) => put(CANOPY + TRUNK, x, y, 0.6)),
-    put(PALM, 138, 78, 0.7),
-    'M-320 68Q0 86 320 68V80H-320z',
+    each('-290 36 -195 10 161 20 256 30', (x, y) => box(x, y, 34, 80) + box(x + 11, y - 5, 12, 8)),
+    each('-230 78 226 78', (x, y) => put(CANOPY + TRUNK, x, y, 0.6)),
+    dots(12, '-150 78 -132 82 148 78 130 82'),
+    'M-320 68Q0 82 320 68V80H-320z',
   ),
   // Corridors
   line(
     'far',
     2.5,
-    each('-284 44 -192 18 168 32 262 38', (x, y) => storeys(x, y, 22, 5)),
+    each('-284 44 -189 18 167 28 262 38', (x, y) => storeys(x, y, 22, 5)),
   ),
 ];
 
@@ -44,24 +42,28 @@ const haze = (role: SkyPaint, scale: number, points: string) =>
     role,
     each(points, (x, y) => put(DRIFT, x, y, scale)),
   );
-const sun = (radius: number) => fill('gold', disc(36, 42, radius));
+const sun = (radius: number) => fill('gold', disc(32, 50, radius));
 
 /** What lies to the left and the right of the gauge. */
 export const SKY_SIDES: Record<BandKey, [Picture, Picture]> = {
   Normal: [
-    [fill('cloud', put(CLOUD, 30, 62, 0.9), put(CLOUD, 48, 124, 0.6)), ...kite(46, 34, 0.5, 24)],
-    [sun(18), fill('cloud', put(CLOUD, 44, 68), put(CLOUD, 26, 118, 0.5))],
+    [
+      fill('cloud', put(CLOUD, 30, 122, 0.8)),
+      line('tail', 0.8, 'M46 46Q58 110 14 149'),
+      ...kite(46, 46, 0.5, 24),
+    ],
+    [sun(17), fill('cloud', put(CLOUD, 42, 76), put(CLOUD, 26, 122, 0.5))],
   ],
   Elevated: [
     [haze('cloud', 0.9, '38 48'), fill('near', pill(14, 98, 36, 7))],
-    [sun(18), haze('cloud', 0.9, '40 60'), fill('near', pill(26, 112, 32, 7))],
+    [sun(17), haze('cloud', 0.9, '38 71'), fill('near', pill(26, 112, 32, 7))],
   ],
   High: [
     [haze('cloud', 1.1, '38 36'), haze('near', 1, '32 94')],
-    [sun(17), haze('cloud', 1.1, '38 54'), haze('near', 1, '44 110')],
+    [sun(16), haze('cloud', 1.1, '38 70'), haze('near', 1, '42 118')],
   ],
   VeryHigh: [
-    [haze('near', 1.2, '36 24 35 112'), haze('cloud', 1.2, '38 68')],
-    [sun(16), haze('near', 1.2, '38 48 38 132'), haze('cloud', 1.2, '37 90')],
+    [haze('near', 1.15, '37 30 36 116'), haze('cloud', 1.15, '39 72')],
+    [sun(15), haze('near', 1.15, '38 16 38 112'), haze('cloud', 1.15, '37 67')],
   ],
 };
