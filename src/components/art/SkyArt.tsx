@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { BandKey } from '../../types/reading';
 import { useTheme } from '../theme';
+import { useTextScale } from '../typography';
 import { Drawing } from './Drawing';
 import { skyPalette } from './skyPalette';
 import { SIDE_VIEW, SKY_SIDES, SKYLINE, SKYLINE_VIEW } from './skyPictures';
 
 /** The weather around the gauge. It covers a parent that has the band's tint. */
 export const SkyArt = memo(function SkyArt({ band }: { band: BandKey | null }): ReactElement {
-  const palette = skyPalette(band, useTheme().scheme, useWindowDimensions().fontScale);
+  const palette = skyPalette(band, useTheme().scheme, useTextScale());
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       {band && (
@@ -32,7 +33,7 @@ export const SkyArt = memo(function SkyArt({ band }: { band: BandKey | null }): 
 const styles = StyleSheet.create({
   // Built from the bottom, as the status bar and a long headline both push the gauge down.
   sky: { justifyContent: 'flex-end', pointerEvents: 'none' },
-  sides: { flexDirection: 'row', gap: 240, height: 150 },
+  sides: { flexDirection: 'row', gap: 240, height: 150, marginBottom: 32 },
   side: { flex: 1 },
   skyline: { height: 80 },
 });

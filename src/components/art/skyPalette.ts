@@ -33,9 +33,9 @@ const SKY_PAINTS: Record<BandKey | 'Unknown', Record<Scheme, Record<SkyPaint, st
 export function skyPalette(
   band: BandKey | null,
   scheme: Scheme,
-  fontScale: number,
+  textScale: number,
 ): Record<SkyPaint, string> {
   const faint = SKY_PAINTS[band ?? 'Unknown'][scheme];
   const { gold, coral } = PAINTS[scheme];
-  return band === 'Normal' && fontScale <= 1 ? { ...faint, gold, coral } : faint;
+  return band === 'Normal' && textScale <= 1 ? { ...faint, gold, coral } : faint;
 }

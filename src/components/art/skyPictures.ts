@@ -48,8 +48,8 @@ const sun = (radius: number) => fill('gold', disc(32, 50, radius));
 export const SKY_SIDES: Record<BandKey, [Picture, Picture]> = {
   Normal: [
     [
-      fill('cloud', put(CLOUD, 30, 122, 0.8)),
-      line('tail', 0.8, 'M46 46Q58 110 14 149'),
+      line('tail', 0.8, 'M46 46Q58 96 32 116'),
+      fill('cloud', put(CLOUD, 30, 128, 0.8)),
       ...kite(46, 46, 0.5, 24),
     ],
     [sun(17), fill('cloud', put(CLOUD, 42, 76), put(CLOUD, 26, 122, 0.5))],
