@@ -32,3 +32,11 @@ export const shownSchema = z.object({
   shownAt: instantSchema,
 });
 export type Shown = z.infer<typeof shownSchema>;
+
+/** A notice that this phone has shown. */
+export const noticeSchema = z.object({
+  kind: noticeKindSchema,
+  shownAt: instantSchema,
+  reading: readingSchema,
+});
+export type Notice = z.infer<typeof noticeSchema>;

@@ -3,8 +3,13 @@ export interface Clock {
   now(): number;
 }
 
-/** The phone's clock, corrected by the last known difference from the server's. */
-export interface PhoneClock extends Clock {
+export interface DeviceClock extends Clock {
   /** Minutes east of UTC in the phone's time zone: 480 in Singapore. */
   utcOffsetMinutes(): number;
+}
+
+/** The device's clock, corrected by its last known difference from the server's. */
+export interface PhoneClock extends DeviceClock {
+  /** That correction, in milliseconds. */
+  serverOffset(): number;
 }

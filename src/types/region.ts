@@ -26,3 +26,9 @@ export interface RegionPolygon {
   /** One closed ring of [lng, lat]. */
   polygon: [number, number][];
 }
+
+export interface FoundRegion {
+  regionId: RegionId;
+  /** The point is far from every town, so the phone seems to be outside Singapore. */
+  abroad: boolean;
+}

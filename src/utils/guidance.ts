@@ -1,5 +1,6 @@
 import type { TextKey } from '../types/language';
 import type { PsiLevelKey } from '../types/reading';
+import type { Venue } from '../types/venue';
 import type { Air } from './air';
 import { isAtLeast } from './bands';
 
@@ -51,4 +52,12 @@ export function guidanceFor(air: Air): Guidance {
   return band === 'Normal'
     ? { ...byBand, verdict: 'verdict.lull', outdoors: 'guidance.outdoors.lull', home }
     : byBand;
+}
+
+/** A few words for a venue whose open-air part lies in air that is bad or unknown. */
+export function venueWarning({ setting }: Venue, air: Air): TextKey | undefined {
+  if (setting === 'indoor' || (air.band === 'Normal' && !unhealthyPsi(air))) return undefined;
+  if (guidanceFor(air).urgent) return 'venueAir.notNow';
+  if (setting === 'both') return 'venueAir.stayInside';
+  return air.band ? 'venueAir.gentle' : 'venueAir.unknown';
 }
