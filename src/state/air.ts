@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
+import type { Result } from '../types/http';
+import { readingsSchema, type Reading } from '../types/reading';
+import { REGION_IDS, type RegionId } from '../types/region';
+import { airAt, type Air } from '../utils/air';
+import { mergeReadings } from '../utils/readings';
+import { HOUR } from '../utils/time';
+import { nowOf, useNow } from './now';
+import { perApp, useServices } from './services';
+import { settingsOf } from './settings';
+import { toastOf } from './toast';
+
+/** `loading` lasts until the first attempt ends. After it, the outcome of the latest attempt. */
+export type Connection = 'loading' | 'ok' | 'failed';
+
+interface AirState {
+  /** Oldest first. */
+  readings: Record<RegionId, Reading[]>;
+  connection: Connection;
+}
+
+export const airOf = perApp((services) => {
+  const { store, clock } = services;
+  const state = createStore<AirState>(() => ({
+    readings: Object.fromEntries(
+      REGION_IDS.map((regionId) => [regionId, store.read(`air/${regionId}`, readingsSchema) ?? []]),
+    ) as AirState['readings'],
+    connection: 'loading',
+  }));
+  const homeRegion = (): RegionId => settingsOf(services).current().regionId;
+  let latestAttempt = 0;
+
+  // Each reading is filed under its own region, whichever area is chosen by the time it arrives.
+  function take(result: Result<Reading[]>): boolean {
+    if (!result.ok) return false;
+    const readings = { ...state.getState().readings };
+    for (const regionId of new Set(result.data.map((reading) => reading.regionId))) {
+      const incoming = result.data.filter((reading) => reading.regionId === regionId);
+      readings[regionId] = mergeReadings(readings[regionId], incoming, clock.now());
+      store.write(`air/${regionId}`, readings[regionId]);
+    }
+    nowOf(services).tick();
+    state.setState({ readings });
+    return true;
+  }
+
+  /** False when it failed, and no later attempt has taken over. */
+  async function refreshQuietly(regionId: RegionId = homeRegion()): Promise<boolean> {
+    const attempt = ++latestAttempt;
+    const taken = await Promise.all([
+      services.air.latest().then(take),
+      services.air.history(regionId).then(take),
+    ]);
+    if (attempt !== latestAttempt) return true;
+    const ok = taken.every(Boolean);
+    state.setState({ connection: ok ? 'ok' : 'failed' });
+    return ok;
+  }
+
+  return {
+    state,
+    refreshQuietly,
+    refresh: async (regionId?: RegionId): Promise<void> => {
+      if (!(await refreshQuietly(regionId))) toastOf(services).show('air.refreshFailed');
+    },
+    /** Whether NEA should by now have published something that the phone lacks. */
+    isDue: (): boolean => {
+      const { readings, connection } = state.getState();
+      const { reading } = airAt(readings[homeRegion()], clock.now());
+      if (!reading || connection === 'failed') return true;
+      return reading.psi24h === null || clock.now() - Date.parse(reading.timestamp) >= HOUR;
+    },
+  };
+});
+
+export function useReadings(regionId: RegionId): Reading[] {
+  return useStore(airOf(useServices()).state, ({ readings }) => readings[regionId]);
+}
+
+export function useAir(regionId: RegionId): Air {
+  const readings = useReadings(regionId);
+  const now = useNow();
+  return useMemo(() => airAt(readings, now), [readings, now]);
+}
+
+export function useConnection(): Connection {
+  return useStore(airOf(useServices()).state, ({ connection }) => connection);
+}
+
+export function useRefreshAir(): (regionId?: RegionId) => Promise<void> {
+  return airOf(useServices()).refresh;
+}

@@ -1,0 +1,91 @@
+import * as z from 'zod/mini';
+import { createStore, useStore } from 'zustand';
+import { instantSchema } from '../types/common';
+import {
+  SETTINGS_GROUPS,
+  settingsSchema,
+  type Settings,
+  type SettingsGroup,
+  type SettingsValues,
+} from '../types/settings';
+import type { LocalStore } from '../types/store';
+import { mergeSettings } from '../utils/merge';
+import { DEFAULT_SETTINGS, editSettings, GROUPS, withStamps } from '../utils/settings';
+import { perApp, useServices } from './services';
+
+interface SettingsState {
+  settings: Settings;
+  /** Onboarding ends when an area is chosen. Without one, the app asks again and never guesses. */
+  onboarded: boolean;
+  /** Counts the user's own edits, which is what starts a sync. */
+  edits: number;
+}
+
+type GroupRecord = Partial<SettingsValues> & { stamp?: string };
+
+/** Each group is a record of its own, so damage to one leaves the others. */
+function readGroup(store: LocalStore, group: SettingsGroup): GroupRecord | undefined {
+  const fields = Object.fromEntries(
+    SETTINGS_GROUPS[group].map((field) => [field, settingsSchema.shape[field]]),
+  );
+  return store.read(`settings/${group}`, z.object({ ...fields, stamp: z.optional(instantSchema) }));
+}
+
+function writeGroup(store: LocalStore, group: SettingsGroup, settings: Settings): void {
+  const fields = Object.fromEntries(SETTINGS_GROUPS[group].map((field) => [field, settings[field]]));
+  store.write(`settings/${group}`, { ...fields, stamp: settings.stamps?.[group] });
+}
+
+export const settingsOf = perApp(({ store, clock, system }) => {
+  const state = createStore<SettingsState>(() => {
+    const values = { ...DEFAULT_SETTINGS };
+    const stamps: Settings['stamps'] = {};
+    let onboarded = false;
+    for (const group of GROUPS) {
+      const record = readGroup(store, group);
+      const { stamp, ...fields } = record ?? {};
+      Object.assign(values, fields);
+      if (stamp) stamps[group] = stamp;
+      if (group === 'area') onboarded = record !== undefined;
+      if (group === 'language' && !record) values.language = system.language();
+    }
+    return { settings: withStamps(values, stamps), onboarded, edits: 0 };
+  });
+
+  function save(change: Partial<SettingsState>): void {
+    const next = { ...state.getState(), ...change };
+    for (const group of GROUPS)
+      if (next.onboarded || group !== 'area') writeGroup(store, group, next.settings);
+    state.setState(next);
+  }
+
+  const current = (): Settings => state.getState().settings;
+
+  return {
+    state,
+    current,
+    edit: (edit: Partial<SettingsValues>): void => {
+      const { settings, onboarded, edits } = state.getState();
+      save({
+        settings: editSettings(settings, edit, clock.now()),
+        onboarded: onboarded || 'regionId' in edit,
+        edits: edits + 1,
+      });
+    },
+    merge: (theirs: Settings): void => save({ settings: mergeSettings(current(), theirs) }),
+    /** After sign-out, so that one account's edits cannot outrank the next account's. */
+    forgetStamps: (): void => save({ settings: withStamps(current(), {}) }),
+  };
+});
+
+export function useSettings<T>(select: (settings: Settings) => T): T {
+  return useStore(settingsOf(useServices()).state, ({ settings }) => select(settings));
+}
+
+export function useEditSettings(): (edit: Partial<SettingsValues>) => void {
+  return settingsOf(useServices()).edit;
+}
+
+export function useOnboarded(): boolean {
+  return useStore(settingsOf(useServices()).state, ({ onboarded }) => onboarded);
+}
