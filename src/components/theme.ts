@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { BandKey } from '../types/reading';
+import type { BandKey, PsiLevelKey } from '../types/reading';
 import { BAND_LOOK, type Scheme, type Tone } from '../utils/bandLook';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
@@ -53,10 +53,27 @@ export interface Theme {
   colours: Record<ColourRole, string>;
   /** A band's colours. Null gives the grey of an unknown band. */
   tone: (band: BandKey | null) => Tone;
+  psiTone: (level: PsiLevelKey) => Tone;
 }
 
+const PSI_LOOK: Record<PsiLevelKey, Record<Scheme, Tone>> = {
+  Good: BAND_LOOK.Normal,
+  Moderate: {
+    light: { colour: '#3D8FD1', tint: '#DEEBF8', text: '#1B4F7C' },
+    dark: { colour: '#63AEE8', tint: '#17324A', text: '#AED6F7' },
+  },
+  Unhealthy: BAND_LOOK.Elevated,
+  VeryUnhealthy: BAND_LOOK.High,
+  Hazardous: BAND_LOOK.VeryHigh,
+};
+
 function createTheme(scheme: Scheme, colours: Theme['colours']): Theme {
-  return { scheme, colours, tone: (band) => BAND_LOOK[band ?? 'Unknown'][scheme] };
+  return {
+    scheme,
+    colours,
+    tone: (band) => BAND_LOOK[band ?? 'Unknown'][scheme],
+    psiTone: (level) => PSI_LOOK[level][scheme],
+  };
 }
 
 export const THEMES: Record<Scheme, Theme> = {

@@ -1,0 +1,56 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { useWords, WordsContext, wordsIn } from './components/language';
+import { ThemeContext, THEMES } from './components/theme';
+import { Toast } from './components/Toast';
+import { TextScaleContext } from './components/typography';
+import { Navigator } from './Navigation/Navigator';
+import { startApp } from './state/lifecycle';
+import { ServicesContext, useServices } from './state/services';
+import { useSettings } from './state/settings';
+import { toastOf, useToast } from './state/toast';
+import type { Services } from './types/services';
+
+function InChosenLanguage({ children }: { children: ReactNode }): ReactNode {
+  const language = useSettings((settings) => settings.language);
+  const words = useMemo(() => wordsIn(language), [language]);
+  return <WordsContext value={words}>{children}</WordsContext>;
+}
+
+function Toasts(): ReactNode {
+  const { t } = useWords();
+  const { hide } = toastOf(useServices());
+  const { id, message } = useToast();
+  return message && <Toast key={id} message={t(message)} onDone={hide} />;
+}
+
+interface AppProps {
+  services: Services;
+  /** The system's text size setting: 1 is the default. */
+  textScale: number;
+}
+
+export function App({ services, textScale }: AppProps): ReactNode {
+  const dark = useColorScheme() === 'dark';
+  useEffect(() => startApp(services), [services]);
+
+  return (
+    <ServicesContext value={services}>
+      <ThemeContext value={dark ? THEMES.dark : THEMES.light}>
+        <TextScaleContext value={textScale}>
+          <InChosenLanguage>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary>
+                <Navigator />
+              </ErrorBoundary>
+              <Toasts />
+            </SafeAreaProvider>
+          </InChosenLanguage>
+        </TextScaleContext>
+      </ThemeContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Footnote } from '../../components/Footnote';
+import { useWords } from '../../components/language';
+import { Frame, useScrollProps } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Skeleton } from '../../components/Skeleton';
+import { useTheme } from '../../components/theme';
+import { useRefresh } from '../../components/useRefresh';
+import { useAir, useConnection, useRefreshAir } from '../../state/air';
+import { useSettings } from '../../state/settings';
+import type { TabProps } from '../../types/navigation';
+import type { RegionId } from '../../types/region';
+import { AirPanel } from './AirPanel';
+import { GuidanceCards } from './GuidanceCards';
+import { PlacesStrip } from './PlacesStrip';
+import { RegionTiles } from './RegionTiles';
+import { TopBar } from './TopBar';
+
+export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
+  const { t } = useWords();
+  const { tone } = useTheme();
+  const regionId = useSettings((settings) => settings.regionId);
+  const air = useAir(regionId);
+  const loading = useConnection() === 'loading' && !air.band;
+  const refresh = useRefresh(useRefreshAir());
+  const { contentContainerStyle } = useScrollProps();
+  const openTrends = (region: RegionId): void => navigation.navigate('Trends', { regionId: region });
+
+  return (
+    <Frame statusBarColour={tone(air.band).tint}>
+      <ScrollView refreshControl={refresh.control}>
+        <AirPanel regionId={regionId} loading={loading} onPress={() => openTrends(regionId)}>
+          <TopBar
+            refreshButton={refresh.button}
+            onArea={() => navigation.navigate('AreaPicker')}
+            onSettings={() => navigation.navigate('Settings')}
+          />
+        </AirPanel>
+        <View style={contentContainerStyle}>
+          {loading ? <Skeleton cardHeight={84} /> : <GuidanceCards air={air} />}
+          <Section
+            title={t('home.places')}
+            link={{ label: t('home.seeAll'), onPress: () => navigation.navigate('VenueList') }}
+          />
+          <PlacesStrip onOpen={(venueId) => navigation.navigate('VenueDetail', { venueId })} />
+          <Section
+            title={t('home.regions')}
+            link={{ label: t('home.trends'), onPress: () => openTrends(regionId) }}
+          />
+          <RegionTiles current={regionId} onOpen={openTrends} />
+          <Footnote>{t('home.credit')}</Footnote>
+        </View>
+      </ScrollView>
+    </Frame>
+  );
+}

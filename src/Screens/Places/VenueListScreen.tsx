@@ -1,0 +1,90 @@
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useWords } from '../../components/language';
+import { Note } from '../../components/Note';
+import { Frame, Header, useScrollProps } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { SearchField } from '../../components/TextField';
+import { space, useTheme } from '../../components/theme';
+import { useRefresh } from '../../components/useRefresh';
+import { useAir } from '../../state/air';
+import { useFilters } from '../../state/filters';
+import { refreshPlaces } from '../../state/places';
+import { useServices } from '../../state/services';
+import { useSettings } from '../../state/settings';
+import type { TabProps } from '../../types/navigation';
+import { NO_FILTERS } from '../../utils/filters';
+import { guidanceFor } from '../../utils/guidance';
+import { StaleNote } from '../StaleNote';
+import { ZoneFootnote } from '../ZoneFootnote';
+import { FilterBar } from './FilterBar';
+import { useVenueRows, type VenueRow } from './useVenueRows';
+import { VenueCard } from './VenueCard';
+
+export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNode {
+  const { t } = useWords();
+  const { tone } = useTheme();
+  const services = useServices();
+  const air = useAir(useSettings((settings) => settings.regionId));
+  const guidance = guidanceFor(air);
+  const [filters, changeFilters] = useFilters();
+  const [query, setQuery] = useState('');
+  const rows = useVenueRows(air.band, filters, query);
+  const refresh = useRefresh(() => refreshPlaces(services));
+
+  const open = useCallback(
+    (venueId: string) => navigation.navigate('VenueDetail', { venueId }),
+    [navigation],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: VenueRow }): ReactElement =>
+      'heading' in item ? <Section title={item.heading} /> : <VenueCard venue={item} onOpen={open} />,
+    [open],
+  );
+
+  function clear(): void {
+    setQuery('');
+    changeFilters(NO_FILTERS);
+  }
+
+  return (
+    <Frame>
+      <FlatList
+        {...useScrollProps()}
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        refreshControl={refresh.control}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Header title={t('places.title')} action={refresh.button} />
+            <SearchField label={t('places.search')} value={query} onChangeText={setQuery} />
+            <FilterBar filters={filters} onChange={changeFilters} />
+            <StaleNote air={air} />
+            {(guidance.urgent || guidance.psi) && (
+              <Note
+                icon="home"
+                tone={tone(air.band)}
+                title={t(guidance.verdict)}
+                body={t(guidance.outdoors)}
+              />
+            )}
+            <ZoneFootnote />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState scene="noPlaces" title={t('places.none')}>
+            <Button kind="secondary" label={t('places.clear')} onPress={clear} />
+          </EmptyState>
+        }
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });
