@@ -47,7 +47,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   const poller = oneAtATime(() => pollAgency({ db, agency, clock, log: app.log, stop: closing.signal }));
   const readings = holdReadings(db, clock);
-  const catalogue = holdCatalogue(db, options.catalogue ?? builtInCatalogue, app.log);
+  const catalogue = await holdCatalogue(db, options.catalogue ?? builtInCatalogue, clock.now(), app.log);
 
   async function refresh(): Promise<void> {
     await readings.refresh();

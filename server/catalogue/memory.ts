@@ -3,7 +3,7 @@ import { catalogueSchema, type Catalogue } from '../../src/types/venue';
 import type { Database } from '../db/database';
 import { toPayload, type Payload } from '../http/payload';
 import { oneAtATime } from '../repeat';
-import { findCatalogueAfter } from './repository';
+import { findCatalogueAfter, publishCatalogue } from './repository';
 
 interface Edition {
   payload: Payload;
@@ -25,8 +25,15 @@ function editionOf(catalogue: Catalogue): Edition {
 }
 
 /** Holds the catalogue that was built into the server, until an editor publishes a higher version. */
-export function holdCatalogue(db: Database, builtIn: unknown, log: FastifyBaseLogger): HeldCatalogue {
+export async function holdCatalogue(
+  db: Database,
+  builtIn: unknown,
+  now: number,
+  log: FastifyBaseLogger,
+): Promise<HeldCatalogue> {
   const first = catalogueSchema.parse(builtIn);
+  // Recorded so that an editor who forgets to raise the version is refused, instead of being ignored.
+  await publishCatalogue(db, first, now);
   let edition = editionOf(first);
   let seenVersion = first.version;
 
