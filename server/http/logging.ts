@@ -17,7 +17,7 @@ export class RequestLog extends LogController {
   override requestCompleted(_error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const { method } = request;
     const status = reply.statusCode;
-    if (status < 400 && (method === 'GET' || request.routeOptions.config.isRead)) return;
+    if (status < 400 && (method === 'GET' || method === 'HEAD' || request.routeOptions.config.isRead)) return;
     const line = { method, route: request.routeOptions.url, status, ms: Math.round(reply.elapsedTime) };
     request.log[status < 500 ? 'info' : 'error'](line, 'request');
   }
