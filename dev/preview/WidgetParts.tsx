@@ -3,7 +3,7 @@ import type { GlanceEntry } from '../../src/types/glance';
 import type { Scheme } from '../../src/utils/bandLook';
 
 /** As `minimumScaleFactor` in the Swift views. */
-const LEAST_SCALE = 0.6;
+const LEAST_SCALE = 0.5;
 
 interface LabelProps {
   text: string;

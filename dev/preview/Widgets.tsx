@@ -140,11 +140,12 @@ interface WidgetsProps {
 /** A browser's drawing of the native widgets and watch app, at the sizes of a 6.1-inch iPhone. */
 export function Widgets({ snapshot, now, scheme }: WidgetsProps): ReactElement {
   const entry = snapshot && glanceEntryAt(snapshot, now);
-  const invitation = snapshot?.invitation ?? translator('en')('glance.invitation');
 
   function draw(family: Family): ReactElement {
     const Layout = FAMILIES[family];
     const look = family === 'watch' ? 'dark' : scheme;
+    const key = family === 'watch' ? 'watchInvitation' : 'invitation';
+    const invitation = snapshot?.[key] ?? translator('en')(`glance.${key}`);
     const style = {
       '--glance-background': entry?.background[look],
       '--glance-foreground': entry?.foreground[look],

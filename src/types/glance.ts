@@ -56,8 +56,9 @@ export interface GlanceSnapshot {
   region: string;
   /** What the number is. */
   measure: string;
-  /** Shown when there are no entries. */
+  /** What a widget and a watch show when there are no entries. */
   invitation: string;
+  watchInvitation: string;
   /** Earliest first; the first is from 0. None when the region has no reading yet. */
   entries: GlanceEntry[];
 }

@@ -39,6 +39,7 @@ export function buildGlance(input: GlanceInput): GlanceSnapshot {
     region: t(`region.${regionId}`),
     measure: MEASURE,
     invitation: t('glance.invitation'),
+    watchInvitation: t('glance.watchInvitation'),
     entries: timeline({ ...input, readings: input.readings.filter((each) => !isFromFuture(each, now)) }),
   };
 }

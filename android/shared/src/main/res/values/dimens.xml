@@ -1,0 +1,3 @@
+<resources>
+  <dimen name="glance_radius">18dp</dimen>
+</resources>
