@@ -18,6 +18,8 @@ const KINDS: Record<string, string> = {
   date: 'a real date, written YYYY-MM-DD',
 };
 
+const quoted = (value: unknown): string => JSON.stringify(value);
+
 /** For the rules that have no message of their own in the schema. */
 function plainWords(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) return 'is missing';
@@ -27,7 +29,7 @@ function plainWords(issue: z.core.$ZodRawIssue): string {
     case 'invalid_format':
       return `must be ${KINDS[issue.format]}`;
     case 'invalid_value':
-      return `must be ${issue.values.map((value) => JSON.stringify(value)).join(' or ')}`;
+      return `is ${quoted(issue.input)}, but must be ${issue.values.map(quoted).join(' or ')}`;
     case 'invalid_union':
       return issue.errors.map(([first]) => first?.message).join(', or ');
     case 'too_small':

@@ -33,7 +33,7 @@ test('reports every malformed or misspelt field by venue', async () => {
     'a: webiste is not a field. Did you mean "website"?',
     'b: address is missing',
     'b: lat must be a number, without quotes',
-    'b: setting must be "indoor" or "outdoor" or "both"',
+    'b: setting is "inside", but must be "indoor" or "outdoor" or "both"',
     'b: website must be a web address that starts with https:// or http://',
     'c: holidayHours.close must be a time from 00:00 to 24:00',
     'c: holidayHours.clsoe is not a field. Did you mean "close"?',

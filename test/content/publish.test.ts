@@ -16,6 +16,7 @@ const publish = (version: number, changes: object) =>
   );
 
 test('a running server takes a correction only when it is valid and its version is raised', async () => {
+  expect(await publish(1, { address: '2 New Road' })).toEqual(refusal('Raise "version"'));
   expect((await publish(2, { address: '2 New Road' })).ok).toBe(true);
   expect(await publish(2, { address: '3 Lost Road' })).toEqual(refusal('Raise "version"'));
   expect(await publish(3, { regionId: 'west' })).toEqual(refusal('a: regionId is "west"'));
