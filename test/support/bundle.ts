@@ -1,0 +1,3 @@
+import { buildWebBundle } from '../../dev/webBundle';
+
+export default () => buildWebBundle('dev/index.tsx', 'app');
