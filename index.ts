@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement, type ReactNode } from 'react';
+import { createElement, useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { connectBackend } from './adapters/backend';
@@ -9,7 +9,7 @@ import { openStore } from './adapters/mmkv';
 import { glanceBridge, privateDirectory } from './adapters/native';
 import { onNoticePress, tray } from './adapters/notifications';
 import { phoneLocation } from './adapters/phoneLocation';
-import { followLink, system } from './adapters/system';
+import { followLaunchLink, followLink, system } from './adapters/system';
 import { TimePicker } from './adapters/TimePicker';
 import { App } from './src/App';
 import { runBackground } from './src/state/background';
@@ -38,6 +38,7 @@ const services: Services = {
 };
 
 function Root(): ReactNode {
+  useEffect(followLaunchLink, []);
   return createElement(App, { services, textScale: useWindowDimensions().fontScale });
 }
 

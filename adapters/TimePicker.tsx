@@ -6,6 +6,7 @@ import { minutesOf } from '../src/utils/time';
 export function TimePicker({
   value,
   language,
+  accent,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -19,6 +20,7 @@ export function TimePicker({
       mode="time"
       date={date}
       locale={`${language}_SG`}
+      buttonTextColorIOS={accent}
       confirmTextIOS={confirmLabel}
       cancelTextIOS={cancelLabel}
       positiveButton={{ label: confirmLabel }}

@@ -3,13 +3,22 @@ import { AppState, Linking, Share } from 'react-native';
 import { LANGUAGES } from '../src/types/language';
 import type { SystemService } from '../src/types/services';
 
-const linkListeners = new Set<(url: string) => void>();
-let launchLinkTaken = false;
+let linkListener: ((url: string) => void) | undefined;
+let heldLink: string | undefined;
 
-/** Opens one of the app's own links, without a round trip through the system. */
+/** Opens one of the app's own links. One that comes before the screens are ready waits for them. */
 export function followLink(url: string): void {
-  linkListeners.forEach((listener) => listener(url));
+  if (linkListener) linkListener(url);
+  else heldLink = url;
 }
+
+/** Call each time the app gains a screen: Android starts new activities, with new links, in a live process. */
+export function followLaunchLink(): void {
+  void Linking.getInitialURL().then((url) => url && followLink(url));
+}
+
+// At module scope, because a background launch on iOS runs this file long before any screen mounts.
+Linking.addEventListener('url', ({ url }) => followLink(url));
 
 export const system: SystemService = {
   language: () =>
@@ -23,14 +32,10 @@ export const system: SystemService = {
     return () => subscription.remove();
   },
   onLink(listener) {
-    if (!launchLinkTaken) void Linking.getInitialURL().then((url) => url && followLink(url));
-    launchLinkTaken = true;
-    linkListeners.add(listener);
-    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => {
-      linkListeners.delete(listener);
-      subscription.remove();
-    };
+    linkListener = listener;
+    if (heldLink) listener(heldLink);
+    heldLink = undefined;
+    return () => (linkListener = undefined);
   },
   openUrl: (url) => Linking.openURL(url),
   share: (message) => Share.share({ message }),

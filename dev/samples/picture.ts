@@ -6,7 +6,7 @@ const COLOURS = ['#F0735A', '#F7B940', '#2A9BAD', '#8E7CD6'];
 const FONT = resolve(__dirname, '../../assets/fonts/Nunito-ExtraBold.ttf');
 
 /** Clear of the edges, so that it survives being cropped to a square or to 16:9. */
-const LABEL = { left: 410, top: 640, width: 380, height: 76 };
+const LABEL = { left: 410, top: 560, width: 380, height: 76 };
 
 /** A scene with "Sample photo" on it. `turn` picks which colour leads. */
 export async function drawSample(scene: Scene, turn: number): Promise<Buffer> {

@@ -39,7 +39,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-selected={selected}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              // A list listens for this, to scroll to its top when its own tab is pressed again.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (!selected) navigation.navigate(name);
+            }}
             style={styles.tab}
           >
             <View style={[styles.pill, { backgroundColor: colours[selected ? 'accentTint' : 'card'] }]}>

@@ -30,7 +30,7 @@ export function IconButton({
       aria-label={label}
       aria-busy={busy}
       onPress={onPress}
-      style={[styles.button, raised && { backgroundColor: colours.card }]}
+      style={[styles.button, raised && [styles.raised, { backgroundColor: colours.card }]]}
     >
       {busy ? (
         <ActivityIndicator color={colours[colour]} aria-hidden />
@@ -43,4 +43,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  raised: { boxShadow: '0 1px 6px #0B1A1F47' },
 });

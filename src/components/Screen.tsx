@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { useWords } from './language';
@@ -19,6 +26,8 @@ export function Frame({ children, statusBarColour }: FrameProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On iOS the scroll view makes room for the keyboard itself, and brings the focused field into view.
+      enabled={Platform.OS === 'android'}
       style={[styles.fill, { backgroundColor: colours.paper, paddingLeft: left, paddingRight: right }]}
     >
       <View style={{ height: top, backgroundColor: statusBarColour }} />
@@ -43,7 +52,7 @@ export function Header({ title, onBack, action }: HeaderProps): ReactNode {
           {title}
         </Text>
       )}
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -67,12 +76,13 @@ export function Screen({ children, ...header }: ScreenProps): ReactNode {
 /** The page's margins and keyboard habits, for a screen that brings its own list. */
 export function useScrollProps(): Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps'
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'automaticallyAdjustKeyboardInsets'
 > {
   const { bottom } = useSafeAreaInsets();
   return {
     contentContainerStyle: [styles.content, { paddingBottom: bottom + space.xl }],
     keyboardShouldPersistTaps: 'handled',
+    automaticallyAdjustKeyboardInsets: true,
   };
 }
 
@@ -88,5 +98,6 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
   },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET },
+  action: { marginRight: -space.md },
   withBack: { marginLeft: -space.md },
 });

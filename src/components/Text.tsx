@@ -36,6 +36,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  wraps: { flexShrink: 1, maxWidth: '100%' },
+  wraps: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
 });

@@ -6,8 +6,8 @@ type Weight = 'regular' | 'bold' | 'heavy';
 
 /** Like the platforms' own styles, large text grows less than small text: `most` is the largest factor. */
 const VARIANTS = {
-  title: { size: 26, weight: 'heavy', leading: 1.25, most: 1.5 },
-  heading: { size: 18, weight: 'heavy', leading: 1.3, most: 2 },
+  title: { size: 26, weight: 'heavy', leading: 1.25, most: 1.35 },
+  heading: { size: 18, weight: 'heavy', leading: 1.3, most: 1.8 },
   strong: { size: 16, weight: 'bold', leading: 1.35, most: 2.5 },
   body: { size: 16, weight: 'regular', leading: 1.45, most: 2.5 },
   label: { size: 14, weight: 'bold', leading: 1.4, most: 2.5 },

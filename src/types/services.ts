@@ -42,6 +42,7 @@ export interface TimePickerProps {
   /** "HH:mm". */
   value: string;
   language: Language;
+  accent: string;
   confirmLabel: string;
   cancelLabel: string;
   onConfirm: (value: string) => void;

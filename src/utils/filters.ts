@@ -22,6 +22,10 @@ export interface Filters {
 
 export const NO_FILTERS: Filters = { sides: [], regions: [], ages: [], costs: [], openNow: false };
 
+export function hasFilters({ openNow, ...lists }: Filters): boolean {
+  return openNow || Object.values(lists).some((chosen) => chosen.length > 0);
+}
+
 function anyOf<T>(chosen: readonly T[], matches: (choice: T) => boolean): boolean {
   return chosen.length === 0 || chosen.some(matches);
 }

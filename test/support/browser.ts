@@ -1,12 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { serveWebBundle } from '../../dev/webBundle';
 import { startTestBackend } from './backend';
+import { at } from './fixtures';
 import { Phone } from './phone';
 
-export { expect };
-
-/** An instant in Singapore. The default day is an ordinary Saturday. */
-export const at = (time, date = '2027-01-09') => Date.parse(`${date}T${time}:00+08:00`);
+export { at, expect };
 
 export const test = base.extend({
   /** The real server on a database of its own, at twenty past three. */

@@ -4,6 +4,7 @@ import { Footnote } from '../../components/Footnote';
 import { useWords } from '../../components/language';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { useTheme } from '../../components/theme';
 import { useServices } from '../../state/services';
 import { useEditSettings, useSettings } from '../../state/settings';
 import { SETTINGS_GROUPS } from '../../types/settings';
@@ -12,6 +13,7 @@ import { minutesOf } from '../../utils/time';
 
 export function QuietHours(): ReactNode {
   const { t, language } = useWords();
+  const { colours } = useTheme();
   const { TimePicker } = useServices();
   const edit = useEditSettings();
   const settings = useSettings((all) => all);
@@ -37,6 +39,7 @@ export function QuietHours(): ReactNode {
           title={t(`alerts.${picking}`)}
           value={settings[picking]}
           language={language}
+          accent={colours.accent}
           confirmLabel={t('common.done')}
           cancelLabel={t('common.cancel')}
           onCancel={() => setPicking(undefined)}

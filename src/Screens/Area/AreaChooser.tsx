@@ -17,8 +17,13 @@ export function AreaChooser({ onChoose }: { onChoose: (area: Area) => void }): R
 
   return (
     <>
-      <Locate onChoose={(regionId) => onChoose({ areaMode: 'gps', townId: undefined, regionId })} />
-      <Section title={t('area.orTown')} />
+      {/* Makes way while searching, so that the results are not under the keyboard. */}
+      {query === '' && (
+        <>
+          <Locate onChoose={(regionId) => onChoose({ areaMode: 'gps', townId: undefined, regionId })} />
+          <Section title={t('area.orTown')} />
+        </>
+      )}
       <SearchField label={t('area.search')} value={query} onChangeText={setQuery} />
       {towns.length ? (
         <RowCard>

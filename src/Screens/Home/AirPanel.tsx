@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SkyArt } from '../../components/art/SkyArt';
 import { BandMark } from '../../components/Band';
 import { Gauge } from '../../components/Gauge';
@@ -43,7 +43,8 @@ export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps
         <Text variant="title" role="heading" centred>
           {t(loading ? 'home.checking' : guidanceFor(air).verdict)}
         </Text>
-        <View style={styles.centre}>
+        {/* A shortcut for fingers. The button below does the same, and is the one that is announced. */}
+        <Pressable onPress={onPress} accessible={false} tabIndex={-1} style={styles.centre}>
           <Gauge
             value={reading?.pm25OneHour}
             band={band}
@@ -68,7 +69,7 @@ export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps
               </View>
             )}
           </View>
-        </View>
+        </Pressable>
         {reading && (
           <Tappable
             onPress={onPress}
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.sheet,
     overflow: 'hidden',
   },
-  centre: { alignItems: 'center' },
+  centre: { alignItems: 'center', marginTop: space.xs },
   band: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Footnote } from '../../components/Footnote';
 import { useWords } from '../../components/language';
@@ -25,11 +26,13 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const loading = useConnection() === 'loading' && !air.band;
   const refresh = useRefresh(useRefreshAir());
   const { contentContainerStyle } = useScrollProps();
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const openTrends = (region: RegionId): void => navigation.navigate('Trends', { regionId: region });
 
   return (
     <Frame statusBarColour={tone(air.band).tint}>
-      <ScrollView refreshControl={refresh.control}>
+      <ScrollView ref={page} refreshControl={refresh.control}>
         <AirPanel regionId={regionId} loading={loading} onPress={() => openTrends(regionId)}>
           <TopBar
             refreshButton={refresh.button}

@@ -7,7 +7,7 @@ import { useWords } from '../../components/language';
 import { Sheet } from '../../components/Sheet';
 import { REGION_IDS } from '../../types/region';
 import { COST_CEILINGS, COST_TIERS } from '../../types/venue';
-import { AGE_GROUP_IDS, AGE_GROUPS, type Filters } from '../../utils/filters';
+import { AGE_GROUP_IDS, AGE_GROUPS, hasFilters, NO_FILTERS, type Filters } from '../../utils/filters';
 
 interface FilterChipProps<T> {
   name: string;
@@ -106,6 +106,9 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBa
         detail={(tier) => (tier === 'free' ? undefined : t(`costRange.${tier}`, COST_CEILINGS))}
         onChange={(costs) => onChange({ costs })}
       />
+      {hasFilters(filters) && (
+        <Chip label={t('filter.reset')} icon="close" active={false} onPress={() => onChange(NO_FILTERS)} />
+      )}
     </Chips>
   );
 });

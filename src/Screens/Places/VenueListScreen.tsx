@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -33,6 +34,8 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
   const [query, setQuery] = useState('');
   const rows = useVenueRows(air.band, filters, query);
   const refresh = useRefresh(() => refreshPlaces(services));
+  const list = useRef<FlatList<VenueRow>>(null);
+  useScrollToTop(list);
 
   const open = useCallback(
     (venueId: string) => navigation.navigate('VenueDetail', { venueId }),
@@ -53,6 +56,7 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
     <Frame>
       <FlatList
         {...useScrollProps()}
+        ref={list}
         data={rows}
         renderItem={renderRow}
         initialNumToRender={6}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useWords } from '../../components/language';
@@ -27,7 +27,15 @@ interface ChartProps {
 }
 
 const HEIGHT = 176;
-const AXIS_WIDTH = 30;
+const AXIS_WIDTH = 32;
+const LABEL_HEIGHT = 16;
+/** Where in its zone a name can go: the top or bottom of each third of the width. */
+const LABEL_PLACES = (['flex-start', 'center', 'flex-end'] as const).flatMap((alignItems, third) =>
+  (['flex-start', 'flex-end'] as const).map((justifyContent) => ({
+    third,
+    style: { alignItems, justifyContent },
+  })),
+);
 /** Three labels share the width equally, so each is centred under one of these hours. */
 const LABELLED_HOURS_AGO = [20, 12, 4];
 /** Room for the newest point's dot. */
@@ -56,6 +64,18 @@ export function Chart({ points, zones, now, selected, onSelect, summary }: Chart
     .map(({ time, value, joined }) => `${joined ? 'L' : 'M'}${x(time)} ${y(value)}`)
     .join('');
 
+  /** Puts a zone's name where the line crosses it least. */
+  function labelPlace(min: number, max: number): ViewStyle | undefined {
+    const crossings = LABEL_PLACES.map(({ third, style }) => {
+      const middle =
+        style.justifyContent === 'flex-start' ? y(max) + LABEL_HEIGHT / 2 : y(min) - LABEL_HEIGHT / 2;
+      return points
+        .filter(({ time }) => Math.floor((3 * x(time)) / width) === third)
+        .reduce((sum, { value }) => sum + Math.max(0, LABEL_HEIGHT - Math.abs(y(value) - middle)), 0);
+    });
+    return LABEL_PLACES[crossings.indexOf(Math.min(...crossings))]?.style;
+  }
+
   const selectAt = (touch: { x: number }): void => {
     const gap = ({ time }: TrendPoint): number => Math.abs(x(time) - touch.x);
     onSelect(points.reduce((nearest, point) => (gap(point) < gap(nearest) ? point : nearest)).time);
@@ -79,6 +99,7 @@ export function Chart({ points, zones, now, selected, onSelect, summary }: Chart
                 key={name}
                 style={[
                   styles.zone,
+                  labelPlace(min, max),
                   { top: y(max), bottom: min ? HEIGHT - y(min) : 0, backgroundColor: tone.tint },
                 ]}
               >
@@ -134,8 +155,8 @@ export function Chart({ points, zones, now, selected, onSelect, summary }: Chart
 const styles = StyleSheet.create({
   chart: { paddingLeft: AXIS_WIDTH },
   plot: { height: HEIGHT, borderRadius: space.sm, overflow: 'hidden' },
-  zone: { position: 'absolute', left: 0, right: 0, paddingHorizontal: 6, paddingTop: 2 },
-  value: { position: 'absolute', left: -6, width: AXIS_WIDTH, textAlign: 'right' },
+  zone: { position: 'absolute', left: 0, right: 0, paddingHorizontal: 6, paddingVertical: 1 },
+  value: { position: 'absolute', left: 0, width: AXIS_WIDTH - space.xs, textAlign: 'right' },
   times: { flexDirection: 'row', marginTop: space.xs, marginRight: MARGIN },
   time: { flex: 1 },
 });

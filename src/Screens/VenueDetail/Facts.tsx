@@ -32,7 +32,7 @@ export function Facts({ venue }: { venue: Venue }): ReactNode {
       <Fact icon="ages" title={t('venue.suggestedAges', { min: venue.ageMin, max: venue.ageMax })} />
       <Fact
         icon="cost"
-        title={costTier === 'free' ? t('cost.free') : t(`costRange.${costTier}`, COST_CEILINGS)}
+        title={costTier === 'free' ? t('filter.cost') : t(`costRange.${costTier}`, COST_CEILINGS)}
         detail={local(venue.costNote)}
       />
       {indoorPart && <Fact icon="indoors" title={t('venue.indoorPart')} detail={local(indoorPart)} />}

@@ -3,11 +3,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
-import { Icon } from '../../components/Icon';
 import { useWords } from '../../components/language';
 import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { radius, space, useTheme } from '../../components/theme';
+import { Caption } from './Caption';
 
 export default function PhotoCarousel({
   photos,
@@ -17,7 +15,6 @@ export default function PhotoCarousel({
   credits: string[];
 }): ReactNode {
   const { t } = useWords();
-  const { colours } = useTheme();
   const carousel = useRef<CarouselRef>(null);
   const [index, setIndex] = useState(0);
   const several = photos.length > 1;
@@ -34,19 +31,18 @@ export default function PhotoCarousel({
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
         style={styles.fill}
         renderItem={({ item }) => (
-          <Image source={item} accessibilityLabel="" cachePolicy="memory-disk" style={styles.fill} />
+          <Image source={item} draggable={false} accessibilityLabel="" cachePolicy="memory-disk" style={styles.fill} />
         )}
       />
       <Tappable
         accessibilityHint={t('venue.nextPhoto')}
         disabled={!several}
         onPress={() => carousel.current?.next()}
-        style={[styles.caption, { backgroundColor: colours.card }]}
+        style={styles.corner}
       >
-        <Text variant="fixed">
+        <Caption>
           {t('venue.photo', { n: index + 1, total: photos.length, credit: credits[index] ?? '' })}
-        </Text>
-        {several && <Icon name="chevronRight" colour={colours.ink} size={16} />}
+        </Caption>
       </Tappable>
     </GestureHandlerRootView>
   );
@@ -54,15 +50,5 @@ export default function PhotoCarousel({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  caption: {
-    position: 'absolute',
-    right: space.sm,
-    bottom: space.sm,
-    maxWidth: '90%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    borderRadius: radius.sheet,
-  },
+  corner: { position: 'absolute', right: 0, bottom: 0, maxWidth: '100%' },
 });
