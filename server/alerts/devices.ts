@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import type { Selectable } from 'kysely';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -15,11 +16,23 @@ export async function registerDevice(db: Database, now: number): Promise<string>
   return token;
 }
 
-const selectDevice = (db: Database, tokenHash: Buffer) =>
-  db.selectFrom('devices').select(['prefs', 'memory', 'last_seen_at']).where('token_hash', '=', tokenHash);
+const COLUMNS = ['prefs', 'memory', 'last_seen_at'] as const;
 
-export async function findDevice(db: Database, tokenHash: Buffer, now: number): Promise<Device> {
-  return admit(db, 'devices', tokenHash, await selectDevice(db, tokenHash).executeTakeFirst(), now);
+/** Phones that collect in the same turn of the event loop share one query. Nothing is cached. */
+export function deviceFinder(db: Database): (tokenHash: Buffer, now: number) => Promise<Device> {
+  const loader = new DataLoader(
+    async (hashes: readonly Buffer[]) => {
+      const rows = await db
+        .selectFrom('devices')
+        .select(['token_hash', ...COLUMNS])
+        .where('token_hash', 'in', hashes)
+        .execute();
+      const found = new Map(rows.map((row) => [row.token_hash.toString('hex'), row]));
+      return hashes.map((tokenHash) => found.get(tokenHash.toString('hex')));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+  return async (tokenHash, now) => admit(db, 'devices', tokenHash, await loader.load(tokenHash), now);
 }
 
 /** Locks the row, so that changes from two processes apply one after the other. */
@@ -30,7 +43,12 @@ export async function changeDevice(
   change: (device: Device) => Device,
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
-    const row = await selectDevice(trx, tokenHash).forUpdate().executeTakeFirst();
+    const row = await trx
+      .selectFrom('devices')
+      .select(COLUMNS)
+      .where('token_hash', '=', tokenHash)
+      .forUpdate()
+      .executeTakeFirst();
     const { prefs, memory } = change(await admit(trx, 'devices', tokenHash, row, now));
     await trx
       .updateTable('devices')

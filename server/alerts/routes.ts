@@ -13,7 +13,7 @@ import { errorResponses } from '../http/errors';
 import { bearerHash } from '../http/tokens';
 import type { App } from '../http/types';
 import type { Readings } from '../readings/memory';
-import { changeDevice, findDevice, registerDevice } from './devices';
+import { changeDevice, deviceFinder, registerDevice } from './devices';
 import { collect, withPrefs, withShown } from './state';
 
 const security = [{ device: [] }];
@@ -23,6 +23,7 @@ export function alertsRoutes(
   app: App,
   { db, clock, readings }: { db: Database; clock: Clock; readings: Readings },
 ): void {
+  const findDevice = deviceFinder(db);
   const setPrefs = (tokenHash: Buffer, prefs: AlertPrefs | null): Promise<void> =>
     changeDevice(db, tokenHash, clock.now(), (device) => withPrefs(device, prefs, readings.current()));
 
@@ -65,7 +66,7 @@ export function alertsRoutes(
       },
     },
     async (request) => {
-      const device = await findDevice(db, bearerHash(request), clock.now());
+      const device = await findDevice(bearerHash(request), clock.now());
       return collect(device, readings.current(), clock.now(), request.body.utcOffsetMinutes);
     },
   );

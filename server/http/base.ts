@@ -65,6 +65,8 @@ export async function createHttp(options: HttpOptions): Promise<App> {
   const app = fastify({
     logger: { stream: options.logStream, serializers: { err: serialiseError } },
     logController: new RequestLog(),
+    // Most requests log nothing, so a logger for each would be made in vain.
+    childLoggerFactory: (logger) => logger,
     trustProxy: options.trustProxy,
     bodyLimit: BODY_LIMIT_KB * 1024,
     requestTimeout: 30 * SECOND,
@@ -73,7 +75,9 @@ export async function createHttp(options: HttpOptions): Promise<App> {
     frameworkErrors: (error, request, reply) => handleError(error, request, withHeaders(reply)),
   });
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler<z.ZodMiniType>((route) =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>

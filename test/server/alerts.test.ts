@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { REGION_IDS } from '../../src/types/region';
 import { DAY, HOUR, MINUTE } from '../../src/utils/time';
 import { call, eventually, signIn } from './support/client';
 import { at, iso, PREFS } from './support/fixtures';
@@ -151,6 +152,23 @@ test('two server processes give one alert', async () => {
   await Promise.all([confirm('worsened', at('11:00'), second), confirm('worsened'), setPrefs()]);
   backend.clock.advance(4 * HOUR);
   expect([await due(backend), await due(second)]).toEqual([null, null]);
+});
+
+test('phones that collect at once each get their own answer', async () => {
+  backend.agency.fill(() => ({ pm25: 20 }));
+  await backend.poll();
+  const tokens = ['unknown'];
+  for (const regionId of REGION_IDS) {
+    tokens.push((token = await register()));
+    await setPrefs({ regionId });
+  }
+  const answers = await Promise.all(
+    [...tokens, ...tokens].map((token) =>
+      call(backend, 'POST /devices/collect', { token, body: { utcOffsetMinutes: 480 } }),
+    ),
+  );
+  const expected = ['invalid_token', ...REGION_IDS];
+  expect(answers.map(({ body }) => body.error ?? body.reading.regionId)).toEqual([...expected, ...expected]);
 });
 
 test('collecting writes nothing but a last-seen date, once a day', async () => {
