@@ -4,7 +4,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import * as z from 'zod/mini';
 import type { Clock } from '../../src/types/clock';
 import { MINUTE, SECOND } from '../../src/utils/time';
-import { BODY_LIMIT_KB, handleError, notFound, tooManyRequests } from './errors';
+import { BODY_LIMIT, handleError, notFound, tooManyRequests } from './errors';
 import { RequestLog, serialiseError } from './logging';
 import type { App } from './types';
 
@@ -68,7 +68,7 @@ export async function createHttp(options: HttpOptions): Promise<App> {
     // Most requests log nothing, so a logger for each would be made in vain.
     childLoggerFactory: (logger) => logger,
     trustProxy: options.trustProxy,
-    bodyLimit: BODY_LIMIT_KB * 1024,
+    bodyLimit: BODY_LIMIT,
     requestTimeout: 30 * SECOND,
     return503OnClosing: false,
     // A malformed URL is refused before any hook runs.

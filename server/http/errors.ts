@@ -3,7 +3,7 @@ import { errorBodySchema } from '../../src/types/http';
 import { SECOND } from '../../src/utils/time';
 import { DatabaseAway } from '../db/database';
 
-export const BODY_LIMIT_KB = 256;
+export const BODY_LIMIT = 256 * 1024;
 
 /** Spread into a route's responses: every error has the same body. */
 export const errorResponses = { default: errorBodySchema };
@@ -22,6 +22,10 @@ export class Refusal extends Error {
 
 export function notFound(message: string): Refusal {
   return new Refusal(404, 'not_found', message);
+}
+
+export function tooLarge(what: string): Refusal {
+  return new Refusal(413, 'too_large', `${what}: must be at most ${BODY_LIMIT / 1024} KB`);
 }
 
 export function invalidToken(): Refusal {
@@ -49,7 +53,7 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || validationContext;
     return new Refusal(400, 'bad_request', `${field}: ${issue.message}`);
   }
-  if (statusCode === 413) return new Refusal(413, 'too_large', `body: must be at most ${BODY_LIMIT_KB} KB`);
+  if (statusCode === 413) return tooLarge('body');
   if (statusCode === 415) return new Refusal(415, 'bad_request', 'body: must be application/json');
   if (statusCode < 500) return new Refusal(statusCode, 'bad_request', message);
   if (error instanceof DatabaseAway) return databaseUnavailable();

@@ -23,12 +23,9 @@ export class RequestLog extends LogController {
   }
 }
 
+type LoggedError = Record<'type' | 'code' | 'message' | 'stack', string> & { cause?: string };
+
 /** Leaves out an error's other fields, in which PostgreSQL quotes the row that it refused. */
-export function serialiseError({
-  name,
-  code,
-  message,
-  stack = '',
-}: FastifyError): Record<'type' | 'code' | 'message' | 'stack', string> {
-  return { type: name, code, message, stack };
+export function serialiseError({ name, code, message, cause, stack = '' }: FastifyError): LoggedError {
+  return { type: name, code, message, cause: (cause as Error | undefined)?.message, stack };
 }

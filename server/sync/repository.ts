@@ -2,7 +2,7 @@ import type { Favourite } from '../../src/types/favourite';
 import type { Settings } from '../../src/types/settings';
 import { DEFAULT_SETTINGS } from '../../src/utils/settings';
 import type { Database } from '../db/database';
-import { invalidToken } from '../http/errors';
+import { BODY_LIMIT, invalidToken, tooLarge } from '../http/errors';
 
 interface Synced {
   favourites: Favourite[];
@@ -37,6 +37,8 @@ export function changeSynced<K extends Kind>(
     const stored = await findSynced(trx, userId, kind);
     const merged = merge(stored);
     const json = JSON.stringify(merged);
+    // A stamp may have any number of decimals, and a phone must be able to send back all that it gets.
+    if (json.length > BODY_LIMIT) throw tooLarge(kind);
     if (json !== JSON.stringify(stored)) {
       await trx
         .updateTable('users')

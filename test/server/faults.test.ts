@@ -193,3 +193,19 @@ describe('the last good readings stay, and new ones follow', () => {
     );
   }
 });
+
+test.concurrent(
+  'a query that never answers gives 503, and its connection is not used again',
+  deployed(async ({ database, start }) => {
+    const server = await start();
+    const blocker = new Client(database.url);
+    await blocker.connect();
+    await blocker.query('begin; lock table devices');
+    const answer = await call(server, 'POST /devices');
+    const health = await call(server, 'GET /health');
+    await blocker.end();
+    expect([answer.status, health.status, (await call(server, 'POST /devices')).status]).toEqual([
+      503, 200, 200,
+    ]);
+  }),
+);

@@ -59,6 +59,13 @@ test('an account takes 1,000 favourites with the longest ids, and a refusal of m
   expect((await put('favourites', [removal])).body[0]).toEqual(removal);
 });
 
+test('an account cannot grow past what one request can carry', async () => {
+  const updatedAt = `2027-01-09T01:00:00.${'0'.repeat(200_000)}Z`;
+  await put('favourites', [favourite('zoo', { updatedAt })]);
+  expect((await put('favourites', [favourite('park', { updatedAt })])).status).toBeGreaterThanOrEqual(400);
+  expect((await put('favourites', await get('favourites'))).status).toBe(200);
+});
+
 test('one bad row is named, and none of its request is saved', async () => {
   const { status, body } = await put('favourites', [
     favourite('zoo'),
