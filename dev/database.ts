@@ -8,6 +8,8 @@ const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 /** Every PostgreSQL server has this database, to connect to while creating another. */
 const MAINTENANCE = 'postgres';
+const ADVISORY_LOCKS = `select from pg_locks join pg_database on oid = database
+  where locktype = 'advisory' and datname = current_database()`;
 
 const env = process.env as Record<string, string | undefined>;
 
@@ -36,11 +38,14 @@ Kiteday needs a running PostgreSQL server, and a role that may create databases.
   return Object.assign(new Error(message), { code: cause.code });
 }
 
-async function execute(connectionString: string, ...statements: string[]): Promise<void> {
+/** Gives the rows of the last statement. */
+async function execute(connectionString: string, ...statements: string[]): Promise<unknown[]> {
   const client = new Client({ connectionString, connectionTimeoutMillis: 20 * SECOND });
   try {
     await client.connect();
-    for (const statement of statements) await client.query(statement);
+    let rows: unknown[] = [];
+    for (const statement of statements) ({ rows } = await client.query(statement));
+    return rows;
   } catch (error) {
     throw explain(client, error as Error);
   } finally {
@@ -65,6 +70,11 @@ export async function ensureDevDatabase(): Promise<string> {
     const { database = '' } = new Client({ connectionString: url });
     await execute(withDatabase(url, MAINTENANCE), `create database ${escapeIdentifier(database)}`);
   }
+  // An editor may still have production's address exported. Any running server holds an advisory lock.
+  if (env.DATABASE_URL && (await execute(url, ADVISORY_LOCKS)).length > 0) {
+    throw new Error(`A server is running on the database that DATABASE_URL names, and development would
+replace its readings with samples. Unset DATABASE_URL, or name another database.`);
+  }
   return url;
 }
 
@@ -82,7 +92,9 @@ export async function createThrowAwayDatabase(): Promise<ThrowAwayDatabase> {
   const url = devUrl();
   // A hosted role may be let into its own database only.
   const outside = env.DATABASE_URL && (await exists(url)) ? url : withDatabase(url, MAINTENANCE);
-  const administer = (...statements: string[]): Promise<void> => execute(outside, ...statements);
+  async function administer(...statements: string[]): Promise<void> {
+    await execute(outside, ...statements);
+  }
 
   await administer(`create database ${name}`);
   return {
