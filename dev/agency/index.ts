@@ -7,7 +7,7 @@ import { startOfHour } from '../../src/utils/time';
 import { FAILURES, send, type FailMode } from './failures';
 import { answerQuery, refusal, type Feed, type HourValues, type Source } from './wire';
 
-export type { FailMode, HourValues, Source };
+export type { Source };
 
 export interface StandInAgency {
   url: string;
