@@ -1,7 +1,7 @@
 const expo = require('jest-expo/jest-preset');
 
 // Published as ES modules only, so Jest has to compile them.
-const esModules = ['uuid', 'cookie', 'lucide-react-native'];
+const esModules = ['uuid', 'cookie', 'memoize-one', 'lucide-react-native'];
 
 const shared = {
   roots: ['src', 'adapters', 'server', 'dev', 'test'].map((folder) => `<rootDir>/${folder}`),

@@ -52,11 +52,10 @@ export const settingsOf = perApp(({ store, clock, system }) => {
     return { settings: withStamps(values, stamps), onboarded, edits: 0 };
   });
 
-  function save(change: Partial<SettingsState>): void {
-    const next = { ...state.getState(), ...change };
-    for (const group of GROUPS)
-      if (next.onboarded || group !== 'area') writeGroup(store, group, next.settings);
-    state.setState(next);
+  function save(settings: Settings, edits = state.getState().edits): void {
+    const onboarded = state.getState().onboarded || settings.stamps?.area !== undefined;
+    for (const group of GROUPS) if (onboarded || group !== 'area') writeGroup(store, group, settings);
+    state.setState({ settings, onboarded, edits });
   }
 
   const current = (): Settings => state.getState().settings;
@@ -64,17 +63,11 @@ export const settingsOf = perApp(({ store, clock, system }) => {
   return {
     state,
     current,
-    edit: (edit: Partial<SettingsValues>): void => {
-      const { settings, onboarded, edits } = state.getState();
-      save({
-        settings: editSettings(settings, edit, clock.now()),
-        onboarded: onboarded || 'regionId' in edit,
-        edits: edits + 1,
-      });
-    },
-    merge: (theirs: Settings): void => save({ settings: mergeSettings(current(), theirs) }),
+    edit: (edit: Partial<SettingsValues>): void =>
+      save(editSettings(current(), edit, clock.now()), state.getState().edits + 1),
+    merge: (theirs: Settings): void => save(mergeSettings(current(), theirs)),
     /** After sign-out, so that one account's edits cannot outrank the next account's. */
-    forgetStamps: (): void => save({ settings: withStamps(current(), {}) }),
+    forgetStamps: (): void => save(withStamps(current(), {})),
   };
 });
 

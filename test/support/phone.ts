@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { mailedCode } from './mail';
 
 /** The app in one browser profile, with what a person and their phone's system can do to it. */
 export class Phone {
@@ -63,12 +64,7 @@ export class Phone {
   foreground = () => this.page.evaluate((offset) => window.phone.wake(offset), this.backend.clock.offset());
   runBackground = () => this.page.evaluate(() => window.phone.runBackground());
 
-  /** The code in the newest e-mail. */
-  mailedCode = () =>
-    this.backend.inbox
-      .messages()
-      .at(-1)
-      .text.match(/\d{4} ?\d{4}/)[0];
+  mailedCode = () => mailedCode(this.backend);
 
   async askForCode(email) {
     await this.tab('Air');
