@@ -28,13 +28,17 @@ interface AgencyOptions {
   backOffMs?: number;
 }
 
-async function* limited(body: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
+/** Takes the signal itself, because fetch can lose sight of its own once the headers are in. */
+function readJson(body: ReadableStream<Uint8Array>, signal: AbortSignal): Promise<unknown> {
   let size = 0;
-  for await (const chunk of body) {
-    size += chunk.length;
-    if (size > MAX_MEGABYTES * 2 ** 20) throw new Error(`the answer is over ${MAX_MEGABYTES} MB`);
-    yield chunk;
-  }
+  const limit = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, output) {
+      size += chunk.length;
+      if (size > MAX_MEGABYTES * 2 ** 20) throw new Error(`the answer is over ${MAX_MEGABYTES} MB`);
+      output.enqueue(chunk);
+    },
+  });
+  return json(body.pipeThrough(limit, { signal }));
 }
 
 export function createAgency(options: AgencyOptions): Agency {
@@ -58,7 +62,7 @@ export function createAgency(options: AgencyOptions): Agency {
     stop.addEventListener('abort', abort);
     try {
       // A redirect would carry the key to another host.
-      const init = { headers, redirect: 'error', signal: cancel.signal } as const;
+      const init = { headers, redirect: 'manual', signal: cancel.signal } as const;
       const response = await fetch(`${base}/${feed}?${query.toString()}`, init);
       if (response.status === 429) {
         const asked = Number(response.headers.get('retry-after')) * SECOND;
@@ -66,9 +70,10 @@ export function createAgency(options: AgencyOptions): Agency {
         return null;
       }
       // An empty day and a wrong address are both 404: the body tells them apart.
-      if (!response.body || !(response.ok || response.status === 404))
+      if (!response.body || !(response.ok || response.status === 404)) {
         throw new Error(`HTTP ${response.status}`);
-      return parsePage(feed, await json(limited(response.body)));
+      }
+      return parsePage(feed, await readJson(response.body, cancel.signal));
     } finally {
       clearTimeout(timer);
       stop.removeEventListener('abort', abort);

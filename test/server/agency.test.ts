@@ -1,5 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { startAgency } from '../../dev/agency';
 import { send } from '../../dev/agency/failures';
 import { success } from '../../dev/agency/wire';
@@ -92,11 +94,17 @@ test('waits as long as Retry-After asks, and gives up on a second refusal', asyn
   expect(seen[1] - seen[0]).toBeGreaterThanOrEqual(1000);
 });
 
-test('times out on an answer that never starts, and on one that never ends', async () => {
+test('times out on an answer that never starts', async () => {
   agency.fail('hang');
   await expect(readDay({ timeoutMs: 100 })).rejects.toThrow('no answer within 100 ms');
-  const url = await script((response) => response.write('{"code":0'));
-  await expect(readDay({ url, timeoutMs: 100 })).rejects.toThrow('no answer within 100 ms');
+});
+
+test('times out on an answer that stalls half-way, even after a garbage collection', async () => {
+  setFlagsFromString('--expose-gc');
+  const url = await script((response) => {
+    response.write('{"code":0', () => setTimeout(runInNewContext('gc'), 100));
+  });
+  await expect(readDay({ url, timeoutMs: 1000 })).rejects.toThrow('no answer within 1000 ms');
 });
 
 test('drops a call when the server closes', async () => {
