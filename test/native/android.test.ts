@@ -40,6 +40,12 @@ test('the app is portrait, opens kiteday:// links, and leaves http to the build 
   ]);
 });
 
+test('an activity that the system rebuilds follows the new link, and not its first one again', () => {
+  const activity = source('MainActivity.kt');
+  expect(activity).toMatch(/override fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+  expect(activity).toMatch(/savedInstanceState != null.* intent\.setData\(null\)[^}]+super\.onCreate/);
+});
+
 test.each([
   ['SmallWidget', '2'],
   ['MediumWidget', '4'],
