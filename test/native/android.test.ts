@@ -74,6 +74,15 @@ test.each(nativeFiles(/res\/layout\//))('%s holds only views that a widget may h
   expect(allowed).toEqual(expect.arrayContaining(captures(read(path), /<([\w.]+)/g)));
 });
 
+test('every release bundles the JavaScript afresh', () => {
+  const gradle = read('android/app/build.gradle');
+  const [ending] = captures(gradle, /endsWith\('(\w+)'\)\) \{\s+task\.outputs\.upToDateWhen \{ false \}/g);
+  const plugin = 'node_modules/@react-native/gradle-plugin/react-native-gradle-plugin/src/main/kotlin';
+  expect(read(`${plugin}/com/facebook/react/TaskConfiguration.kt`)).toContain(
+    `${ending}", BundleHermesCTask`,
+  );
+});
+
 test('the watch app is in the build, and says that it needs the phone', () => {
   expect(read('android/settings.gradle')).toContain("include ':app', ':shared', ':wear'");
   expect(names(wear['uses-feature'])).toEqual(['android.hardware.type.watch']);
