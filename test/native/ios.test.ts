@@ -52,8 +52,18 @@ test("the app has Kiteday's name, id and link scheme, on portrait iPhones", () =
 test('the app adopts scenes, without which iOS 27 will not launch it', () => {
   const [scene] =
     app.info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
-  const delegate = read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
-  expect(delegate).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+  const [, name, parent] = /^class (\w+): (\w+)/m.exec(source('SceneDelegate.swift'));
+  expect(scene.UISceneDelegateClassName).toBe(`$(PRODUCT_MODULE_NAME).${name}`);
+  expect(read(`node_modules/expo/ios/AppDelegates/${parent}.swift`)).toContain(`open class ${parent}:`);
+});
+
+test('the link that opens a scene waits for a notification that React Native posts', () => {
+  const [name] = captures(source('SceneDelegate.swift'), /Notification\.Name\("(\w+)"\)/g);
+  const react = 'node_modules/react-native/React';
+  expect(read(`${react}/Base/RCTRootView.m`)).toContain(`${name} = @"${name}"`);
+  expect(read(`${react}/Fabric/Mounting/ComponentViews/Root/RCTRootComponentView.mm`)).toContain(
+    `postNotificationName:${name}`,
+  );
 });
 
 test('the widgets are a WidgetKit extension with all five families', () => {
