@@ -1,4 +1,6 @@
+const { hash } = require('node:crypto');
 const { getDefaultConfig } = require('expo/metro-config');
+const lock = require('./package-lock.json');
 
 const config = getDefaultConfig(__dirname);
 
@@ -6,5 +8,9 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+config.transformer.babelTransformerPath = require.resolve('./scripts/metro-transformer');
+// A shaken file holds library code, so its cached form must not outlive an upgrade.
+config.cacheVersion = hash('sha1', JSON.stringify(lock));
 
 module.exports = config;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../src/types/zod.shaken';
 import type { DeviceClock, PhoneClock } from '../src/types/clock';
 import type { LocalStore } from '../src/types/store';
 import { SECOND } from '../src/utils/time';

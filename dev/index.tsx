@@ -1,4 +1,3 @@
-import '@expo/metro-runtime';
 import Geolocation from '@react-native-community/geolocation';
 import { registerRootComponent } from 'expo';
 import { connectBackend } from '../adapters/backend';

@@ -6,6 +6,7 @@ import { useWords, WordsContext, wordsIn } from './components/language';
 import { ThemeContext, THEMES } from './components/theme';
 import { Toast } from './components/Toast';
 import { TextScaleContext } from './components/typography';
+import { useFirstFrameDone } from './components/useFirstFrameDone';
 import { Navigator } from './Navigation/Navigator';
 import { startApp } from './state/lifecycle';
 import { ServicesContext, useServices } from './state/services';
@@ -17,6 +18,14 @@ function InChosenLanguage({ children }: { children: ReactNode }): ReactNode {
   const language = useSettings((settings) => settings.language);
   const words = useMemo(() => wordsIn(language), [language]);
   return <WordsContext value={words}>{children}</WordsContext>;
+}
+
+/** The first frame comes from the local store alone. Refreshing, syncing and alerts start after it. */
+function Upkeep(): ReactNode {
+  const services = useServices();
+  const ready = useFirstFrameDone();
+  useEffect(() => (ready ? startApp(services) : undefined), [services, ready]);
+  return null;
 }
 
 function Toasts(): ReactNode {
@@ -34,7 +43,6 @@ interface AppProps {
 
 export function App({ services, textScale }: AppProps): ReactNode {
   const dark = useColorScheme() === 'dark';
-  useEffect(() => startApp(services), [services]);
 
   return (
     <ServicesContext value={services}>
@@ -47,6 +55,7 @@ export function App({ services, textScale }: AppProps): ReactNode {
                 <Navigator />
               </ErrorBoundary>
               <Toasts />
+              <Upkeep />
             </SafeAreaProvider>
           </InChosenLanguage>
         </TextScaleContext>

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../../src/types/zod.shaken';
 import { noticeSchema, type AlertPrefs, type Notice, type NoticeKind } from '../../src/types/alerts';
 import type { Language } from '../../src/types/language';
 import type { Reading } from '../../src/types/reading';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../types/zod.shaken';
 import { createStore, useStore } from 'zustand';
 import type { Session } from '../types/account';
 import type { Result } from '../types/http';

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import * as z from 'zod/mini';
+import * as z from '../types/zod.shaken';
 import { AGE_GROUP_IDS, NO_FILTERS, type Filters } from '../utils/filters';
 import { useServices } from './services';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from '../types/zod.shaken';
 import type { Services } from '../types/services';
 import { HOUR } from '../utils/time';
 import { airOf } from './air';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { instantSchema, timeOfDaySchema } from './common';
 import { readingSchema } from './reading';
 import { regionIdSchema } from './region';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 
 /** ISO 8601 with any offset. Compare these as instants, never as text. */
 export const instantSchema = z.iso.datetime({ offset: true });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { instantSchema, slugSchema } from './common';
 
 const ratingSchema = z.number().check(z.gte(1), z.lte(5));

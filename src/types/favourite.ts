@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { instantSchema, slugSchema } from './common';
 
 /** Removed favourites count too, since their rows are kept. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 
 export const errorBodySchema = z.object({ error: z.string(), message: z.string() });
 

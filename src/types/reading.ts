@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { instantSchema } from './common';
 import type { Result } from './http';
 import { regionIdSchema, type RegionId } from './region';

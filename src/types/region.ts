@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import type { LocalText } from './language';
 
 export const REGION_IDS = ['north', 'south', 'east', 'west', 'central'] as const;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { instantSchema, slugSchema, timeOfDaySchema } from './common';
 import { LANGUAGES } from './language';
 import { regionIdSchema } from './region';

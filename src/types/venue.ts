@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as z from './zod.shaken';
 import { slugSchema, timeOfDaySchema } from './common';
 import { regionIdSchema } from './region';
 

@@ -7,6 +7,7 @@ import { Frame, useScrollProps } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { useTheme } from '../../components/theme';
+import { useFirstFrameDone } from '../../components/useFirstFrameDone';
 import { useRefresh } from '../../components/useRefresh';
 import { useAir, useConnection, useRefreshAir } from '../../state/air';
 import { useSettings } from '../../state/settings';
@@ -26,6 +27,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const loading = useConnection() === 'loading' && !air.band;
   const refresh = useRefresh(useRefreshAir());
   const { contentContainerStyle } = useScrollProps();
+  const settled = useFirstFrameDone();
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
   const openTrends = (region: RegionId): void => navigation.navigate('Trends', { regionId: region });
@@ -42,17 +44,21 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
         </AirPanel>
         <View style={contentContainerStyle}>
           {loading ? <Skeleton cardHeight={84} /> : <GuidanceCards air={air} />}
-          <Section
-            title={t('home.places')}
-            link={{ label: t('home.seeAll'), onPress: () => navigation.navigate('VenueList') }}
-          />
-          <PlacesStrip onOpen={(venueId) => navigation.navigate('VenueDetail', { venueId })} />
-          <Section
-            title={t('home.regions')}
-            link={{ label: t('home.trends'), onPress: () => openTrends(regionId) }}
-          />
-          <RegionTiles current={regionId} onOpen={openTrends} />
-          <Footnote>{t('home.credit')}</Footnote>
+          {settled && (
+            <>
+              <Section
+                title={t('home.places')}
+                link={{ label: t('home.seeAll'), onPress: () => navigation.navigate('VenueList') }}
+              />
+              <PlacesStrip onOpen={(venueId) => navigation.navigate('VenueDetail', { venueId })} />
+              <Section
+                title={t('home.regions')}
+                link={{ label: t('home.trends'), onPress: () => openTrends(regionId) }}
+              />
+              <RegionTiles current={regionId} onOpen={openTrends} />
+              <Footnote>{t('home.credit')}</Footnote>
+            </>
+          )}
         </View>
       </ScrollView>
     </Frame>

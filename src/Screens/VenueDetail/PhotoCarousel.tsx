@@ -31,7 +31,13 @@ export default function PhotoCarousel({
         onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
         style={styles.fill}
         renderItem={({ item }) => (
-          <Image source={item} draggable={false} accessibilityLabel="" cachePolicy="memory-disk" style={styles.fill} />
+          <Image
+            source={item}
+            draggable={false}
+            accessibilityLabel=""
+            cachePolicy="memory-disk"
+            style={styles.fill}
+          />
         )}
       />
       <Tappable

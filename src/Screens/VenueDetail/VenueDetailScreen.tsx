@@ -8,6 +8,7 @@ import { Frame, Screen, useScrollProps } from '../../components/Screen';
 import { OpenLabel } from '../../components/OpenLabel';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { useFirstFrameDone } from '../../components/useFirstFrameDone';
 import { useCatalogue, useOpenStatus } from '../../state/catalogue';
 import { useExtras } from '../../state/extras';
 import type { StackProps } from '../../types/navigation';
@@ -30,6 +31,7 @@ interface DetailProps {
 function Detail({ venue, onBack, onOpen }: DetailProps): ReactNode {
   const { t, local } = useWords();
   const extras = useExtras(venue);
+  const settled = useFirstFrameDone();
   const status = useOpenStatus(venue);
   const { contentContainerStyle } = useScrollProps();
   const sources = venue.sources.map(
@@ -61,11 +63,15 @@ function Detail({ venue, onBack, onOpen }: DetailProps): ReactNode {
             <Actions venue={venue} />
             <Text>{local(venue.description)}</Text>
             <Facts venue={venue} />
-            <PlanB venue={venue} onOpen={onOpen} />
-            <OpeningHours venue={venue} />
-            {extras && <Reviews extras={extras} />}
-            <Footnote>{t('disclaimer.venues')}</Footnote>
-            <Footnote>{t('venue.sources', { sources: sources.join('; ') })}</Footnote>
+            {settled && (
+              <>
+                <PlanB venue={venue} onOpen={onOpen} />
+                <OpeningHours venue={venue} />
+                {extras && <Reviews extras={extras} />}
+                <Footnote>{t('disclaimer.venues')}</Footnote>
+                <Footnote>{t('venue.sources', { sources: sources.join('; ') })}</Footnote>
+              </>
+            )}
           </View>
         </ScrollView>
       </View>
