@@ -10,7 +10,7 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.transformer.babelTransformerPath = require.resolve('./scripts/metro-transformer');
-// A shaken file holds library code, so its cached form must not outlive an upgrade.
-config.cacheVersion = hash('sha1', JSON.stringify(lock));
+// Library code is compiled into shaken files, and the backend's address into the entry. Neither may go stale.
+config.cacheVersion = hash('sha1', JSON.stringify([lock, process.env.EXPO_PUBLIC_API_URL]));
 
 module.exports = config;

@@ -4,8 +4,8 @@ import type { LocalStore } from '../src/types/store';
 import { SECOND } from '../src/utils/time';
 
 export interface CorrectedClock extends PhoneClock {
-  /** Takes the server's time from an answer that took `roundTrip` milliseconds. */
-  learn(serverTime: number, roundTrip: number): void;
+  /** Call as a request leaves. Give the result the time in the answer's Date header. */
+  timeRequest(path: string): (serverTime: number) => void;
 }
 
 export const deviceClock: DeviceClock = {
@@ -19,13 +19,17 @@ export function correctClock(device: DeviceClock, store: LocalStore): CorrectedC
     now: () => device.now() + offset,
     utcOffsetMinutes: () => device.utcOffsetMinutes(),
     serverOffset: () => offset,
-    learn(serverTime, roundTrip) {
-      // The header drops milliseconds and was written some time during the trip, so it gives only a range.
-      const least = serverTime - device.now();
-      const fits = (candidate: number): boolean =>
-        candidate >= least && candidate <= least + SECOND + roundTrip;
-      offset = [0, offset].find(fits) ?? least;
-      store.write('clockOffset', offset);
+    timeRequest(path) {
+      const sentAt = device.now();
+      return (serverTime) => {
+        // A time seen before is the phone's own cache repeating a stored header.
+        if (serverTime === store.read(`serverTime${path}`, z.number())) return;
+        store.write(`serverTime${path}`, serverTime);
+        // The header drops milliseconds and was written some time during the trip, so it gives only a range.
+        const [least, most] = [serverTime - device.now(), serverTime + SECOND - sentAt];
+        offset = [0, offset].find((candidate) => candidate >= least && candidate <= most) ?? least;
+        store.write('clockOffset', offset);
+      };
     },
   };
 }

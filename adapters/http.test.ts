@@ -43,3 +43,22 @@ test.each([
     offsetAfterRestart: 0,
   });
 });
+
+test("a header that the phone's own cache repeats does not turn the clock back", async () => {
+  const store = createStore(memoryDisk());
+  for (const time of ['12:00', '19:00']) {
+    const clock = correctClock({ now: () => at(time) }, store);
+    const http = createHttp('', clock, async () => new Response('[]', { headers: serverDate }));
+    await http.send('GET', '/readings', { schema: readingsSchema });
+    expect(clock.now()).toBe(at(time));
+  }
+});
+
+test('a body that never ends, and ignores the abort, still times out', async () => {
+  jest.useFakeTimers();
+  const endless = async () => ({ status: 200, json: () => new Promise(() => undefined) });
+  const http = createHttp('', correctClock(device, createStore(memoryDisk())), endless);
+  const result = http.send('GET', '/readings', { schema: readingsSchema });
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(await result).toEqual({ ok: false, problem: 'unreachable' });
+});

@@ -39,38 +39,45 @@ export function createHttp(baseUrl: string, clock: CorrectedClock, fetcher: type
   const url = (path: string): string => baseUrl.replace(/\/+$/, '') + path;
   const open = new Set<AbortController>();
 
-  async function send<T>(
+  async function exchange<T>(
     method: Method,
     path: string,
-    { body, token, schema }: Call<T> = {},
+    call: Call<T>,
+    signal: AbortSignal,
   ): Promise<Result<T>> {
+    const { body, token, schema } = call;
+    const learn = clock.timeRequest(path);
+    const response = await fetcher(url(path), {
+      method,
+      signal,
+      headers: {
+        // The platform's cache then revalidates by ETag, and an unchanged answer costs a 304.
+        ...(method === 'GET' && { 'Cache-Control': 'max-age=0' }),
+        ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: body === undefined ? undefined : JSON.stringify(body),
+    });
+    const result = await readAnswer(response, schema);
+    // Only now is the answer known to be our backend's. One with an Age came from a cache, with an old Date.
+    const serverTime = Date.parse(response.headers.get('Date') ?? '');
+    if (serverTime && !response.headers.has('Age')) learn(serverTime);
+    return result;
+  }
+
+  function send<T>(method: Method, path: string, call: Call<T> = {}): Promise<Result<T>> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), TIMEOUT);
     open.add(controller);
-    const sentAt = clock.now();
-    try {
-      const response = await fetcher(url(path), {
-        method,
-        signal: controller.signal,
-        headers: {
-          // The platform's cache then revalidates by ETag, and an unchanged answer costs a 304.
-          ...(method === 'GET' && { 'Cache-Control': 'max-age=0' }),
-          ...(body !== undefined && { 'Content-Type': 'application/json' }),
-          ...(token && { Authorization: `Bearer ${token}` }),
-        },
-        body: body === undefined ? undefined : JSON.stringify(body),
-      });
-      const result = await readAnswer(response, schema);
-      // Only now is the answer known to be our backend's. One with an Age came from a cache, with an old Date.
-      const serverTime = Date.parse(response.headers.get('Date') ?? '');
-      if (serverTime && !response.headers.has('Age')) clock.learn(serverTime, clock.now() - sentAt);
-      return result;
-    } catch {
-      return { ok: false, problem: 'unreachable' };
-    } finally {
+    return new Promise<Result<T>>((resolve) => {
+      const unreachable = (): void => resolve({ ok: false, problem: 'unreachable' });
+      // On iOS, Expo's fetch never settles once a body is cut off, even when it is aborted.
+      controller.signal.addEventListener('abort', unreachable);
+      exchange(method, path, call, controller.signal).then(resolve, unreachable);
+    }).finally(() => {
       clearTimeout(timer);
       open.delete(controller);
-    }
+    });
   }
 
   return { url, send, abortAll: () => open.forEach((controller) => controller.abort()) };

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { AppState, Linking, Share } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import { LANGUAGES } from '../src/types/language';
 import type { SystemService } from '../src/types/services';
 
@@ -14,7 +14,8 @@ export function followLink(url: string): void {
 
 /** Call each time the app gains a screen: Android starts new activities, with new links, in a live process. */
 export function followLaunchLink(): void {
-  void Linking.getInitialURL().then((url) => url && followLink(url));
+  // On iOS the scene delegate sends it as an event, and the initial URL stays the process's first for ever.
+  if (Platform.OS === 'android') void Linking.getInitialURL().then((url) => url && followLink(url));
 }
 
 // At module scope, because a background launch on iOS runs this file long before any screen mounts.
@@ -35,7 +36,9 @@ export const system: SystemService = {
     linkListener = listener;
     if (heldLink) listener(heldLink);
     heldLink = undefined;
-    return () => (linkListener = undefined);
+    return () => {
+      if (linkListener === listener) linkListener = undefined;
+    };
   },
   openUrl: (url) => Linking.openURL(url),
   share: (message) => Share.share({ message }),

@@ -45,10 +45,8 @@ export async function buildHermesBundle({ platform, entry, outDir }: BundleReque
   const sourceMapPath = `${bytecodePath}.map`;
   await mkdir(out, { recursive: true });
 
-  // Metro keeps its cache in the temporary directory. A new one cannot hold an earlier build's backend
-  // address, which --reset-cache would not ensure: Expo ignores that flag in CI.
   const scratch = await mkdtemp(join(tmpdir(), 'kiteday-bundle-'));
-  const env = { ...process.env, TMPDIR: scratch, TEMP: scratch, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const run = (file: string, args: string[]): Promise<unknown> =>
     promisify(execFile)(file, args, { cwd: ROOT, env });
   const script = join(scratch, BUNDLE_NAMES[platform]);

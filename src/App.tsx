@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
@@ -9,6 +9,7 @@ import { TextScaleContext } from './components/typography';
 import { useFirstFrameDone } from './components/useFirstFrameDone';
 import { Navigator } from './Navigation/Navigator';
 import { startApp } from './state/lifecycle';
+import { nowOf } from './state/now';
 import { ServicesContext, useServices } from './state/services';
 import { useSettings } from './state/settings';
 import { toastOf, useToast } from './state/toast';
@@ -24,6 +25,8 @@ function InChosenLanguage({ children }: { children: ReactNode }): ReactNode {
 function Upkeep(): ReactNode {
   const services = useServices();
   const ready = useFirstFrameDone();
+  // Android keeps the process after its screen has gone, so the time it last drew with may be hours old.
+  useLayoutEffect(() => nowOf(services).tick(), [services]);
   useEffect(() => (ready ? startApp(services) : undefined), [services, ready]);
   return null;
 }

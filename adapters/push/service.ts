@@ -36,7 +36,7 @@ export function createPushService(needs: Needs): PushService {
     return true;
   }
 
-  /** The backend must know all that the phone knows before it decides. False when something is left unsent. */
+  /** The backend must know all that the phone knows before it decides. False when a step failed. */
   async function cycle(): Promise<boolean> {
     await notices.dropUnwatched(wanted());
     if (!(await confirmShown())) return false;
@@ -45,7 +45,7 @@ export function createPushService(needs: Needs): PushService {
     if (!prefs) return true;
 
     const result = await device.collect(clock.utcOffsetMinutes());
-    if (!result.ok) return device.isRegistered();
+    if (!result.ok) return false;
     store.write('alerts/checkedAt', new Date(clock.now()).toISOString());
 
     const { due, reading } = result.data;

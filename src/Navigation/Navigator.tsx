@@ -17,6 +17,9 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// Swiping back starts at the edge only, so that it does not take a slide along a chart or a photo.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** With Metro's inline requires, `getComponent` keeps a screen's code from running until it is opened. */
 export function Navigator(): ReactNode {
   const { scheme, colours } = useTheme();
@@ -28,7 +31,7 @@ export function Navigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={OPTIONS}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -48,10 +48,14 @@ test('each action goes to the system, and is hidden when its field is empty', as
   expect(await phone.desk('handedOver')).toBe('tel:+6561234567');
 });
 
-test('an outdoor venue offers the nearest indoor place that is open', async ({ backend, phone }) => {
+test('an outdoor venue offers the nearest indoor place that is open and not about to close', async ({
+  backend,
+  phone,
+}) => {
   await publishVenues(backend, [
     aVenue('Park', { setting: 'outdoor' }),
     aVenue('Shut Hall', { hours: daily('09:00', '12:00') }),
+    aVenue('Closing Hall', { hours: daily('09:00', '15:30') }),
     aVenue('Near Hall', { lat: 1.36 }),
     aVenue('Far Hall', { lat: 1.38 }),
   ]);

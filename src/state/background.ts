@@ -3,6 +3,7 @@ import { airOf } from './air';
 import { alertsOf } from './alerts';
 import { glanceOf } from './glance';
 import { settingsOf } from './settings';
+import { syncOf } from './sync';
 
 /** What the phone does every 15 minutes or so, with or without a screen. One part failing stops no other. */
 export async function runBackground(services: Services): Promise<void> {
@@ -11,5 +12,5 @@ export async function runBackground(services: Services): Promise<void> {
     await airOf(services).refreshQuietly();
     await glanceOf(services).run();
   };
-  await Promise.allSettled([alertsOf(services).check(), refreshWidgets()]);
+  await Promise.allSettled([alertsOf(services).check(), refreshWidgets(), syncOf(services).now()]);
 }

@@ -109,6 +109,7 @@ test('shows a real 0 as Normal', () => {
 test('does not cheer a Normal hour of a hazy day, in any size', () => {
   const [entry] = glance({ readings: [reading(at('09:00'), 40, 154)] }).entries;
   expect(entry).toMatchObject({ band: 'Normal', verdict: 'Keep outings short', footer: 'PSI 154 · 9 am' });
+  expect(entry.lock).toMatchObject({ circular: '40!', inline: 'PSI 154 · ● 40 Normal · 9 am' });
 });
 
 test('gives a PSI that lags its own time, and leaves out one that never came', () => {

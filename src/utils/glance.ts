@@ -87,8 +87,11 @@ function describe(reading: Reading, input: GlanceInput): Omit<GlanceEntry, 'from
   const verdict = t(guidance.verdict);
   const warning = t('glance.stale');
   const headline = air.band ? `${look.mark} ${pm25} ${band}` : band;
-  // The system cuts a long line at its end, so the warning goes first.
-  const line = isOld ? `${warning} · ${MEASURE} ${pm25}` : `${headline} · ${time}`;
+  // A lone "Normal" would cheer on a day when the PSI keeps children in.
+  const badPsi = guidance.psi ? `PSI ${air.psi?.value} · ` : '';
+  // The system cuts a long line at its end, so any warning goes first.
+  const line = isOld ? `${warning} · ${badPsi}${MEASURE} ${pm25}` : `${badPsi}${headline} · ${time}`;
+  const circular = badPsi ? `${pm25}!` : pm25;
 
   return {
     ...look,
@@ -96,11 +99,10 @@ function describe(reading: Reading, input: GlanceInput): Omit<GlanceEntry, 'from
     band,
     verdict,
     ...(air.psi && { psi: `PSI ${air.psi.value} · ${psiLevel}` }),
-    // A lone "Normal" would cheer on a day when the PSI keeps children in.
-    footer: guidance.psi ? `PSI ${air.psi?.value} · ${time}` : time,
+    footer: badPsi + time,
     updated: t('air.updated', { time }),
     ...(isOld && { warning }),
-    lock: { circular: air.band ? pm25 : '–', rectangular: headline, inline: air.band ? line : band },
+    lock: { circular: air.band ? circular : '–', rectangular: headline, inline: air.band ? line : band },
     spoken: [
       t(`region.${input.regionId}`),
       isOld && t('air.stale'),

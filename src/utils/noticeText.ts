@@ -1,7 +1,7 @@
 import type { Notice } from '../types/alerts';
 import type { Translate } from '../types/language';
 import { airAt } from './air';
-import { bandOf } from './bands';
+import { bandOf, isAtLeast } from './bands';
 import { formatTime, withZone } from './formatTime';
 import { guidanceFor } from './guidance';
 
@@ -18,8 +18,10 @@ export function wordNotice(
     value: reading.pm25OneHour,
     time: withZone(t, formatTime(t, Date.parse(reading.timestamp)), utcOffsetMinutes),
   });
+  // Below High the advice depends on the PSI too. When this hour has none yet, only Home knows the last one.
+  const complete = air.psi !== undefined || isAtLeast(band, 'High');
   return {
     title: t(`notice.${headline}`, { region: t(`region.${reading.regionId}`), band: t(`band.${band}`) }),
-    body: `${facts} ${t(guidanceFor(air).outdoors)}`,
+    body: `${facts} ${t(complete ? guidanceFor(air).outdoors : 'notice.openForAdvice')}`,
   };
 }

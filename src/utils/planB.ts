@@ -1,9 +1,9 @@
 import type { Catalogue, Venue } from '../types/venue';
 import { distanceKm } from './distance';
-import { isOpen, openStatus } from './hours';
+import { openStatus } from './hours';
 import { offers } from './ranking';
 
-/** For an outdoor venue, the nearest place that is enclosed and open now. */
+/** For an outdoor venue, the nearest place that is enclosed, open now and not about to close. */
 export function planB(
   from: Venue,
   { venues, holidays }: Catalogue,
@@ -14,5 +14,5 @@ export function planB(
     .filter((venue) => offers(venue, 'indoor'))
     .map((venue) => ({ venue, km: distanceKm(from, venue) }))
     .sort((a, b) => a.km - b.km)
-    .find(({ venue }) => isOpen(openStatus(venue, holidays, now)));
+    .find(({ venue }) => ['open', 'allDay'].includes(openStatus(venue, holidays, now).state));
 }

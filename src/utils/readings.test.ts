@@ -6,13 +6,11 @@ import { DAY, HOUR } from './time';
 const now = at('15:20');
 
 test('answers give the same cache in whatever order they arrive', () => {
-  const reading = fc
-    .tuple(fc.nat(30), fc.nat(3))
-    .map(([hoursAgo, revision]) =>
-      aReading(at('15:00') - hoursAgo * HOUR, revision, {
-        fetchedAt: new Date(now + revision).toISOString(),
-      }),
-    );
+  const reading = fc.tuple(fc.nat(30), fc.nat(3)).map(([hoursAgo, revision]) =>
+    aReading(at('15:00') - hoursAgo * HOUR, revision, {
+      fetchedAt: new Date(now + revision).toISOString(),
+    }),
+  );
   const cacheAfter = (answers) => answers.reduce((cache, answer) => mergeReadings(cache, answer, now), []);
   fc.assert(
     fc.property(fc.array(fc.array(reading)), (answers) => {

@@ -13,6 +13,7 @@ import { useAir, useConnection, useRefreshAir } from '../../state/air';
 import { useSettings } from '../../state/settings';
 import type { TabProps } from '../../types/navigation';
 import type { RegionId } from '../../types/region';
+import { ZoneFootnote } from '../ZoneFootnote';
 import { AirPanel } from './AirPanel';
 import { GuidanceCards } from './GuidanceCards';
 import { PlacesStrip } from './PlacesStrip';
@@ -56,6 +57,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
                 link={{ label: t('home.trends'), onPress: () => openTrends(regionId) }}
               />
               <RegionTiles current={regionId} onOpen={openTrends} />
+              <ZoneFootnote />
               <Footnote>{t('home.credit')}</Footnote>
             </>
           )}
