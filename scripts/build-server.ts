@@ -1,10 +1,13 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
-import { engines, version } from '../package.json';
+import { engines, scripts, version } from '../package.json';
 
 const root = path.join(__dirname, '..');
 const NOT_FOR_THE_SERVER = /^(dev|test|bench)\/|node_modules\/(react|react-native|expo)\//;
+
+/** `npm start`, with its options for Node, as it is run from inside the build. */
+export const START = scripts.start.replace('dist/', '');
 
 /**
  * Bundles the server with the libraries that it uses, at the lock file's versions. The result needs no
@@ -35,7 +38,7 @@ export function buildServer(outdir: string): void {
     private: true,
     type: 'commonjs',
     engines,
-    scripts: { start: 'node main.js' },
+    scripts: { start: START },
   };
   writeFileSync(path.join(outdir, 'package.json'), `${JSON.stringify(manifest, null, 2)}\n`);
 }

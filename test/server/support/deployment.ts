@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import { startAgency, type StandInAgency } from '../../../dev/agency';
 import { createThrowAwayDatabase, type ThrowAwayDatabase } from '../../../dev/database';
 import { startInbox, type Inbox } from '../../../dev/inbox';
-import { buildServer } from '../../../scripts/build-server';
+import { buildServer, START } from '../../../scripts/build-server';
 
 export interface Build {
   folder: string;
@@ -56,7 +56,7 @@ export async function createDeployment({ folder }: Build): Promise<Deployment> {
       PORT: '0',
       ...settings,
     };
-    const child = spawn(process.execPath, ['main.js'], { cwd: folder, env });
+    const child = spawn(process.execPath, START.split(' ').slice(1), { cwd: folder, env });
     const ended = once(child, 'close');
     const stop = async (signal: NodeJS.Signals): Promise<unknown> => {
       child.kill(signal);
