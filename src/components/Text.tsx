@@ -21,7 +21,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { colours } = useTheme();
+  const { inks } = useTheme();
   const appLanguage = useWords().language;
   const type = typeStyle(variant, language ?? appLanguage, useTextScale());
   return (
@@ -29,7 +29,7 @@ export function Text({
       // typeStyle has applied the system's text size already.
       allowFontScaling={false}
       accessibilityLanguage={language ?? appLanguage}
-      style={[type, styles.wraps, centred && styles.centred, { color: colours[colour] }, style]}
+      style={[type, styles.wraps, centred && styles.centred, inks[colour], style]}
       {...rest}
     />
   );

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { createStore, useStore } from 'zustand';
 import type { Result } from '../types/http';
 import { readingsSchema, type Reading } from '../types/reading';
@@ -20,12 +20,17 @@ interface AirState {
   connection: Connection;
 }
 
+function byRegion<T>(valueOf: (regionId: RegionId) => T): Record<RegionId, T> {
+  return Object.fromEntries(REGION_IDS.map((regionId) => [regionId, valueOf(regionId)])) as Record<
+    RegionId,
+    T
+  >;
+}
+
 export const airOf = perApp((services) => {
   const { store, clock } = services;
   const state = createStore<AirState>(() => ({
-    readings: Object.fromEntries(
-      REGION_IDS.map((regionId) => [regionId, store.read(`air/${regionId}`, readingsSchema) ?? []]),
-    ) as AirState['readings'],
+    readings: byRegion((regionId) => store.read(`air/${regionId}`, readingsSchema) ?? []),
     connection: 'loading',
   }));
   const homeRegion = (): RegionId => settingsOf(services).current().regionId;
@@ -60,6 +65,8 @@ export const airOf = perApp((services) => {
 
   return {
     state,
+    /** Every card in a region asks the same question, so it is answered once. */
+    airAt: byRegion(() => memoizeOne(airAt)),
     refreshQuietly,
     refresh: async (regionId?: RegionId): Promise<void> => {
       if (!(await refreshQuietly(regionId))) toastOf(services).show('air.refreshFailed');
@@ -79,9 +86,7 @@ export function useReadings(regionId: RegionId): Reading[] {
 }
 
 export function useAir(regionId: RegionId): Air {
-  const readings = useReadings(regionId);
-  const now = useNow();
-  return useMemo(() => airAt(readings, now), [readings, now]);
+  return airOf(useServices()).airAt[regionId](useReadings(regionId), useNow());
 }
 
 export function useConnection(): Connection {

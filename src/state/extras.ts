@@ -55,7 +55,9 @@ export function useExtras({ id, placeRef }: Venue): PlaceExtras | undefined {
   const { cached, load } = extrasOf(useServices());
   const [extras, setExtras] = useState(() => cached(id));
   useEffect(() => {
-    if (placeRef) void load(id).then(setExtras);
+    // Started after the screen's first frame, which does not need it.
+    const timer = setTimeout(() => placeRef && void load(id).then(setExtras));
+    return () => clearTimeout(timer);
   }, [id, placeRef, load]);
   return placeRef && extras?.venueId === id ? extras : undefined;
 }

@@ -8,6 +8,7 @@ import { useWords } from '../../components/language';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, useTheme } from '../../components/theme';
+import { useFirstFrameDone } from '../../components/useFirstFrameDone';
 import { useAir, useReadings } from '../../state/air';
 import { useNow } from '../../state/now';
 import type { RegionId } from '../../types/region';
@@ -26,6 +27,7 @@ interface AirPanelProps {
 export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps): ReactNode {
   const { t } = useWords();
   const { colours, tone } = useTheme();
+  const settled = useFirstFrameDone();
   const moment = useMoment();
   const air = useAir(regionId);
   const direction = directionOf(useReadings(regionId), useNow());
@@ -38,7 +40,7 @@ export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps
     <View>
       <View style={[styles.overscroll, { backgroundColor: tint }]} />
       <View style={[styles.panel, { backgroundColor: tint }]}>
-        <SkyArt band={band} />
+        {settled && <SkyArt band={band} />}
         {children}
         <Text variant="title" role="heading" centred>
           {t(loading ? 'home.checking' : guidanceFor(air).verdict)}

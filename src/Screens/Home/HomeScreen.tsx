@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Footnote } from '../../components/Footnote';
 import { useWords } from '../../components/language';
@@ -20,6 +20,8 @@ import { PlacesStrip } from './PlacesStrip';
 import { RegionTiles } from './RegionTiles';
 import { TopBar } from './TopBar';
 
+const PRELOAD_AFTER = 400;
+
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const { t } = useWords();
   const { tone } = useTheme();
@@ -31,6 +33,11 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const settled = useFirstFrameDone();
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
+  // Places is the usual next stop, so it is built while the verdict is being read.
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.isFocused() && navigation.preload('VenueList'), PRELOAD_AFTER);
+    return () => clearTimeout(timer);
+  }, [navigation]);
   const openTrends = (region: RegionId): void => navigation.navigate('Trends', { regionId: region });
 
   return (

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,6 +24,17 @@ import { FilterBar } from './FilterBar';
 import { useVenueRows, type VenueRow } from './useVenueRows';
 import { VenueCard } from './VenueCard';
 
+const SCREENFUL = 6;
+
+/** Rows are keyed by position, so a new result refills the cards that are there and builds none anew. */
+const byPosition = (_: VenueRow, index: number): string => String(index);
+
+/** The controls are at the top, so the rows under them change at once and the rest follow in the background. */
+function useTopFirst(rows: VenueRow[]): VenueRow[] {
+  const lagging = useDeferredValue(rows);
+  return lagging === rows ? rows : [...rows.slice(0, SCREENFUL), ...lagging.slice(SCREENFUL, rows.length)];
+}
+
 export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNode {
   const { t } = useWords();
   const { tone } = useTheme();
@@ -32,7 +43,7 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
   const guidance = guidanceFor(air);
   const [filters, changeFilters] = useFilters();
   const [query, setQuery] = useState('');
-  const rows = useVenueRows(air.band, filters, query);
+  const rows = useTopFirst(useVenueRows(air.band, filters, query));
   const refresh = useRefresh(() => refreshPlaces(services));
   const list = useRef<FlatList<VenueRow>>(null);
   useScrollToTop(list);
@@ -59,9 +70,10 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
         ref={list}
         data={rows}
         renderItem={renderRow}
-        initialNumToRender={6}
+        keyExtractor={byPosition}
+        initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         keyboardDismissMode="on-drag"
         refreshControl={refresh.control}
         ListHeaderComponent={

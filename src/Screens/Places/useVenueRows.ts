@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
+import { useEffect, useMemo } from 'react';
 import { useWords } from '../../components/language';
 import { useCatalogue, useRankedVenues } from '../../state/catalogue';
 import { useNow } from '../../state/now';
@@ -11,16 +12,19 @@ import { createVenueSearch } from '../../utils/venueSearch';
 /** A venue, or the heading that says why the venues under it come where they do. */
 export type VenueRow = Venue | { id: string; heading: string };
 
+const searchIn = memoizeOne(createVenueSearch);
+
 export function useVenueRows(band: BandKey | null, filters: Filters, query: string): VenueRow[] {
   const { t } = useWords();
   const { venues, holidays } = useCatalogue();
   const ranked = useRankedVenues();
   const now = useNow();
-  const searching = query !== '';
-  const search = useMemo(() => (searching ? createVenueSearch(venues) : undefined), [venues, searching]);
+
+  // Indexes the catalogue ahead of the first keystroke.
+  useEffect(() => void searchIn(venues), [venues]);
 
   return useMemo(() => {
-    const matches = search?.(query);
+    const matches = query ? searchIn(venues)(query) : undefined;
     const shown = ranked.filter(
       (venue) => (!matches || matches(venue)) && passesFilters(venue, filters, holidays, now),
     );
@@ -40,5 +44,5 @@ export function useVenueRows(band: BandKey | null, filters: Filters, query: stri
         shown.filter((venue) => !offers(venue, side)),
       ),
     ];
-  }, [search, query, ranked, filters, holidays, now, band, t]);
+  }, [venues, query, ranked, filters, holidays, now, band, t]);
 }

@@ -62,9 +62,9 @@ function Detail({ venue, onBack, onOpen }: DetailProps): ReactNode {
             </View>
             <Actions venue={venue} />
             <Text>{local(venue.description)}</Text>
-            <Facts venue={venue} />
             {settled && (
               <>
+                <Facts venue={venue} />
                 <PlanB venue={venue} onOpen={onOpen} />
                 <OpeningHours venue={venue} />
                 {extras && <Reviews extras={extras} />}
