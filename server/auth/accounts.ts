@@ -1,3 +1,4 @@
+import { v4 as uuid } from 'uuid';
 import type { CodeRefusal, Session } from '../../src/types/account';
 import type { Database } from '../db/database';
 import { admit, newToken } from '../http/tokens';
@@ -22,7 +23,7 @@ export function signIn(
     const { email } = address;
     const user = await trx
       .insertInto('users')
-      .values({ email, created_at: new Date(now) })
+      .values({ id: uuid(), email, created_at: new Date(now) })
       // "Do nothing" would return no row.
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
       .returning(['id', 'created_at'])

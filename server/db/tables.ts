@@ -37,7 +37,7 @@ export interface Tables {
     last_seen_at: Date;
   };
   users: {
-    id: Generated<string>;
+    id: string;
     email: string;
     created_at: Date;
     favourites: Json<Favourite[] | null>;

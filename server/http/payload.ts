@@ -4,7 +4,6 @@ import type { FastifyReply } from 'fastify';
 
 /** A public answer, tagged and compressed once for all who ask for it. */
 export interface Payload {
-  json: string;
   etag: string;
   plain: Buffer;
   gzipped: Buffer;
@@ -12,12 +11,11 @@ export interface Payload {
 
 /** `previous` is reused when the value has not changed. */
 export function toPayload(value: unknown, previous?: Payload): Payload {
-  const json = JSON.stringify(value);
-  if (json === previous?.json) return previous;
-  const plain = Buffer.from(json);
+  const plain = Buffer.from(JSON.stringify(value));
+  if (previous?.plain.equals(plain)) return previous;
   // The tag is weak because both encodings share it.
   const etag = `W/"${hash('sha256', plain, 'base64url').slice(0, 16)}"`;
-  return { json, etag, plain, gzipped: gzipSync(plain) };
+  return { etag, plain, gzipped: gzipSync(plain) };
 }
 
 /** Sets the caching headers, and answers 304 if the caller already holds this version. */

@@ -45,7 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     create table users (
-      id uuid primary key default gen_random_uuid(),
+      id uuid primary key,
       email text not null unique,
       created_at timestamptz not null,
       favourites json,
