@@ -7,6 +7,7 @@ import { openStore } from '../adapters/mmkv';
 import { followLink, system } from '../adapters/system';
 import { App } from '../src/App';
 import { runBackground } from '../src/state/background';
+import { settingsOf } from '../src/state/settings';
 import type { Services } from '../src/types/services';
 import { MINUTE } from '../src/utils/time';
 import { put } from './standIns/desk';
@@ -46,6 +47,12 @@ window.phone = {
   },
 };
 setInterval(() => void runBackground(services), 15 * MINUTE);
+
+// A browser picks the forms of Chinese characters by the page's language.
+const markLanguage = (): void =>
+  void (document.documentElement.lang = settingsOf(services).current().language);
+settingsOf(services).state.subscribe(markLanguage);
+markLanguage();
 
 const textScale = Number(new URLSearchParams(location.search).get('text') ?? 1);
 registerRootComponent(() => <App services={services} textScale={textScale} />);

@@ -40,15 +40,14 @@ export async function createSite(backend: Pick<Backend, 'url' | 'clock'>, bundle
   );
   app.get('/dev/fonts.css', (_, reply) => reply.type('text/css').send(fontFaces()));
   await app.register(files, { root: ASSETS, prefix: '/assets', decorateReply: false });
-  await app.register(proxy, {
-    upstream: backend.url,
-    routes: ['/*'],
-    preHandler: async (_, reply) => {
+  await app.register(async (api) => {
+    api.addHook('onRequest', async (_, reply) => {
       const { network } = site;
       if (network === 'failing') return reply.code(502).send('Bad Gateway');
       if (network === 'portal') return reply.type('text/html').send('<h1>Sign in to use this Wi-Fi</h1>');
       if (DELAYS[network]) await sleep(DELAYS[network], undefined, { ref: false });
-    },
+    });
+    await api.register(proxy, { upstream: backend.url, routes: ['/*'] });
   });
   return site;
 }

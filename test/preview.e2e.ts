@@ -55,6 +55,8 @@ test('the preview page drives the app, its alerts, its widgets and its mail', as
   await expect(gauge).toHaveText('60');
   await expect(page.getByRole('img', { name: /^Central\. Elevated.* 60 / })).toHaveCount(6);
 
+  if (process.env.PICTURES) await page.screenshot({ path: 'test-results/tour/preview.png', scale: 'css' });
+
   await tap('Settings');
   await tap('Account');
   await app.getByRole('textbox').fill('mum@example.com');

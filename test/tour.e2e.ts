@@ -61,7 +61,7 @@ async function tour({ backend, page, phone, publish, site }, language, inspect) 
   await phone.search('zzzzqq');
   await see('places.none', 'places-empty');
   await phone.followLink('kiteday://venue/bishan-ang-mo-kio-park');
-  await see('venue.reviews', 'venue');
+  await see('venue.photo', 'venue', { n: 1, total: 3, credit: 'Sample' });
   await phone.followLink('kiteday://venue/long-gone');
   await see('venue.unlistedBody', 'venue-gone');
   await phone.followLink('kiteday://home');

@@ -21,7 +21,12 @@ export function Tray({ onOpen, onPermission }: { onOpen: () => void; onPermissio
             {body}
           </button>
         ))}
-        {!notices.length && <p>Empty. Turn on alerts in the app, then change the air.</p>}
+        {!notices.length && (
+          <p>
+            Empty. Turn on alerts in the app, then change the air. Quiet hours follow this computer's time
+            zone.
+          </p>
+        )}
       </Panel>
       {handedOver && (
         <Panel title="Last handed to the system">

@@ -172,6 +172,10 @@ export function Widgets({ snapshot, now, scheme }: WidgetsProps): ReactElement {
 
   return (
     <section className="glances" aria-label="Preview of the widgets and watch">
+      <p className="glances-wide">
+        A preview, drawn by the browser from the snapshot that the app publishes. Phones and watches draw it
+        in native code.
+      </p>
       <figure className="glances-wide">
         {draw('medium')}
         <figcaption>Medium widget</figcaption>
@@ -192,10 +196,6 @@ export function Widgets({ snapshot, now, scheme }: WidgetsProps): ReactElement {
         </div>
         <figcaption>Lock screen: inline, circular and rectangular</figcaption>
       </figure>
-      <p className="glances-wide">
-        A preview, drawn by the browser from the snapshot that the app publishes. Phones and watches draw it
-        in native code.
-      </p>
     </section>
   );
 }

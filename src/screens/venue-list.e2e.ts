@@ -12,13 +12,12 @@ async function choose(phone, filter, ...options) {
 /** Scrolls to the end of the list, and gives every name that went by. */
 async function allNames(phone, count) {
   const names = new Set();
-  await phone.page.mouse.move(200, 600);
   await expect(async () => {
-    const hearts = await phone
-      .button(/^Save /)
-      .evaluateAll((buttons) => buttons.map(({ ariaLabel }) => ariaLabel));
+    const hearts = await phone.button(/^Save /).evaluateAll((buttons) => {
+      buttons.at(-1).scrollIntoView({ block: 'center' });
+      return buttons.map(({ ariaLabel }) => ariaLabel);
+    });
     hearts.forEach((label) => names.add(label.slice('Save '.length)));
-    await phone.page.mouse.wheel(0, 500);
     expect(names.size).toBeGreaterThanOrEqual(count);
   }).toPass({ intervals: [100] });
   return [...names];

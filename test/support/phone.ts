@@ -87,6 +87,8 @@ export class Phone {
   async picture(name) {
     if (!process.env.PICTURES) return;
     await this.page.evaluate(() => document.fonts.ready);
+    // Pictures and the lower cards are drawn a moment after the words.
+    await this.page.waitForTimeout(1000);
     const shot = await this.page.screenshot({ animations: 'disabled' });
     await sharp(shot)
       .png({ palette: true })

@@ -8,6 +8,7 @@ import { useWords } from '../../components/language';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { radius, space, useTheme } from '../../components/theme';
+import { useCramped } from '../../components/typography';
 import { useFirstFrameDone } from '../../components/useFirstFrameDone';
 import { useAir, useReadings } from '../../state/air';
 import { useNow } from '../../state/now';
@@ -28,6 +29,7 @@ export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps
   const { t } = useWords();
   const { colours, tone } = useTheme();
   const settled = useFirstFrameDone();
+  const cramped = useCramped();
   const moment = useMoment();
   const air = useAir(regionId);
   const direction = directionOf(useReadings(regionId), useNow());
@@ -88,7 +90,7 @@ export function AirPanel({ regionId, loading, onPress, children }: AirPanelProps
                 {t('air.updated', { time: moment(reading.timestamp) })} · NEA
               </Text>
             </View>
-            <Icon name="chart" colour={colours.accent} size={20} />
+            {!cramped && <Icon name="chart" colour={colours.accent} size={20} />}
             <Icon name="chevronRight" colour={colours.muted} size={18} />
           </Tappable>
         )}

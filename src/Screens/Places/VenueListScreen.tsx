@@ -73,7 +73,7 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
         keyExtractor={byPosition}
         initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={4}
-        windowSize={3}
+        windowSize={5}
         keyboardDismissMode="on-drag"
         refreshControl={refresh.control}
         ListHeaderComponent={

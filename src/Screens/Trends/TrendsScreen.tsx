@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme';
-import { useAir, useReadings, useRefreshAir } from '../../state/air';
+import { useAir, useConnection, useReadings, useRefreshAir } from '../../state/air';
 import { useNow } from '../../state/now';
 import type { StackProps } from '../../types/navigation';
 import { bandOf, BANDS, PSI_LEVELS, psiLevelOf } from '../../utils/bands';
@@ -24,6 +24,7 @@ export function TrendsScreen({ navigation, route }: StackProps<'Trends'>): React
   const now = useNow();
   const air = useAir(regionId);
   const readings = useReadings(regionId);
+  const offline = useConnection() === 'failed';
   const refresh = useRefreshAir();
   const [loading, setLoading] = useState(true);
   useEffect(() => void refresh(regionId).then(() => setLoading(false)), [refresh, regionId]);
@@ -60,7 +61,11 @@ export function TrendsScreen({ navigation, route }: StackProps<'Trends'>): React
       ) : loading ? (
         <Skeleton cardHeight={260} />
       ) : (
-        <EmptyState scene="noData" title={t('trends.notEnough')} body={t('trends.comeBack')} />
+        <EmptyState
+          scene={offline ? 'offline' : 'noData'}
+          title={t('trends.notEnough')}
+          body={t('trends.comeBack')}
+        />
       )}
       <Note icon="info" title={t('trends.whyTitle')} body={t('trends.why')} />
     </Screen>
