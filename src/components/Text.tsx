@@ -21,15 +21,15 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const { inks } = useTheme();
+  const { colours } = useTheme();
   const appLanguage = useWords().language;
-  const type = typeStyle(variant, language ?? appLanguage, useTextScale());
+  const type = typeStyle(variant, language ?? appLanguage, useTextScale(), colours[colour]);
   return (
     <NativeText
       // typeStyle has applied the system's text size already.
       allowFontScaling={false}
       accessibilityLanguage={language ?? appLanguage}
-      style={[type, styles.wraps, centred && styles.centred, inks[colour], style]}
+      style={[type, styles.wraps, centred && styles.centred, style]}
       {...rest}
     />
   );

@@ -22,7 +22,7 @@ function Input({ label, icon, error, children, style, ...rest }: InputProps): Re
   const { colours, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   // A line height pushes the text of a one-line field off centre on iOS.
-  const { lineHeight, ...type } = typeStyle('body', useWords().language, useTextScale());
+  const { lineHeight, ...type } = typeStyle('body', useWords().language, useTextScale(), colours.ink);
   const borderColor = error ? colours.danger : colours[focused ? 'accent' : 'outline'];
   return (
     <View
@@ -42,7 +42,7 @@ function Input({ label, icon, error, children, style, ...rest }: InputProps): Re
         placeholderTextColor={colours.muted}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, type, { color: colours.ink, minHeight: lineHeight + space.xl }, style]}
+        style={[styles.input, type, { minHeight: lineHeight + space.xl }, style]}
         {...rest}
       />
       {children}

@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
 import type { BandKey, PsiLevelKey } from '../types/reading';
 import { BAND_LOOK, type Scheme, type Tone } from '../utils/bandLook';
 
@@ -52,8 +51,6 @@ const dark: Record<ColourRole, string> = {
 export interface Theme {
   scheme: Scheme;
   colours: Record<ColourRole, string>;
-  /** The same colours as ready-made text styles. */
-  inks: Partial<Record<ColourRole, TextStyle>>;
   /** A band's colours. Null gives the grey of an unknown band. */
   tone: (band: BandKey | null) => Tone;
   psiTone: (level: PsiLevelKey) => Tone;
@@ -74,9 +71,6 @@ function createTheme(scheme: Scheme, colours: Theme['colours']): Theme {
   return {
     scheme,
     colours,
-    inks: StyleSheet.create(
-      Object.fromEntries(Object.entries(colours).map(([role, color]) => [role, { color }])),
-    ),
     tone: (band) => BAND_LOOK[band ?? 'Unknown'][scheme],
     psiTone: (level) => PSI_LOOK[level][scheme],
   };

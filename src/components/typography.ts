@@ -50,15 +50,16 @@ export function typeStyle(
   variant: Variant,
   language: Language,
   textScale: number,
+  color: string,
 ): TextStyle & { lineHeight: number } {
-  const key = `${variant} ${language} ${textScale}`;
+  const key = `${variant} ${language} ${textScale} ${color}`;
   let style = built.get(key);
   if (!style) {
     const { size, weight, leading, most } = VARIANTS[variant];
     const script = SCRIPTS[language];
     const fontSize = Math.round(size * script.size * Math.min(textScale, most));
     const lineHeight = Math.round(fontSize * (leading + script.leading));
-    style = StyleSheet.create({ text: { ...script[weight], fontSize, lineHeight } }).text;
+    style = StyleSheet.create({ text: { ...script[weight], fontSize, lineHeight, color } }).text;
     built.set(key, style);
   }
   return style;

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useWords } from '../../components/language';
@@ -26,6 +26,9 @@ import { VenueCard } from './VenueCard';
 
 const SCREENFUL = 6;
 
+const rowAt = (rows: VenueRow[], index: number): VenueRow => rows[index] as VenueRow;
+const rowCount = (rows: VenueRow[]): number => rows.length;
+
 /** Rows are keyed by position, so a new result refills the cards that are there and builds none anew. */
 const byPosition = (_: VenueRow, index: number): string => String(index);
 
@@ -45,7 +48,7 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
   const [query, setQuery] = useState('');
   const rows = useTopFirst(useVenueRows(air.band, filters, query));
   const refresh = useRefresh(() => refreshPlaces(services));
-  const list = useRef<FlatList<VenueRow>>(null);
+  const list = useRef<VirtualizedList<VenueRow>>(null);
   useScrollToTop(list);
 
   const open = useCallback(
@@ -65,10 +68,13 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
 
   return (
     <Frame>
-      <FlatList
+      {/* FlatList would redraw every cell whenever the header changes. */}
+      <VirtualizedList
         {...useScrollProps()}
         ref={list}
         data={rows}
+        getItem={rowAt}
+        getItemCount={rowCount}
         renderItem={renderRow}
         keyExtractor={byPosition}
         initialNumToRender={SCREENFUL}
