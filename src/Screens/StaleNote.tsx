@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWords } from '../components/language';
 import { Note } from '../components/Note';
 import { useTheme } from '../components/theme';
-import { useConnection } from '../state/air';
+import { useRefreshFailed } from '../state/air';
 import { useNow } from '../state/now';
 import type { Air } from '../utils/air';
 import { formatAgo } from '../utils/formatTime';
@@ -12,7 +12,7 @@ export function StaleNote({ air: { reading, freshness } }: { air: Air }): ReactN
   const { t } = useWords();
   const { tone } = useTheme();
   const now = useNow();
-  const failed = useConnection() === 'failed';
+  const failed = useRefreshFailed();
   const age = reading && t('air.age', { ago: formatAgo(t, Date.parse(reading.timestamp), now) });
 
   if (reading && freshness !== 'fresh') {

@@ -12,7 +12,7 @@ import { settingsOf } from './settings';
 import { toastOf } from './toast';
 
 /** `loading` lasts until the first attempt ends. After it, the outcome of the latest attempt. */
-export type Connection = 'loading' | 'ok' | 'failed';
+type Connection = 'loading' | 'ok' | 'failed';
 
 interface AirState {
   /** Oldest first. */
@@ -42,8 +42,11 @@ export const airOf = perApp((services) => {
     const readings = { ...state.getState().readings };
     for (const regionId of new Set(result.data.map((reading) => reading.regionId))) {
       const incoming = result.data.filter((reading) => reading.regionId === regionId);
-      readings[regionId] = mergeReadings(readings[regionId], incoming, clock.now());
-      store.write(`air/${regionId}`, readings[regionId]);
+      const merged = mergeReadings(readings[regionId], incoming, clock.now());
+      // Most refreshes bring nothing new, and should redraw nothing.
+      if (JSON.stringify(merged) === JSON.stringify(readings[regionId])) continue;
+      readings[regionId] = merged;
+      store.write(`air/${regionId}`, merged);
     }
     nowOf(services).tick();
     state.setState({ readings });
@@ -89,8 +92,13 @@ export function useAir(regionId: RegionId): Air {
   return airOf(useServices()).airAt[regionId](useReadings(regionId), useNow());
 }
 
-export function useConnection(): Connection {
-  return useStore(airOf(useServices()).state, ({ connection }) => connection);
+/** True until the first attempt ends, unless the cache is enough for the caller. */
+export function useAirLoading(cacheIsEnough: boolean): boolean {
+  return useStore(airOf(useServices()).state, ({ connection }) => connection === 'loading' && !cacheIsEnough);
+}
+
+export function useRefreshFailed(): boolean {
+  return useStore(airOf(useServices()).state, ({ connection }) => connection === 'failed');
 }
 
 export function useRefreshAir(): (regionId?: RegionId) => Promise<void> {

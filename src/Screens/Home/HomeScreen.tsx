@@ -9,7 +9,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useTheme } from '../../components/theme';
 import { useFirstFrameDone } from '../../components/useFirstFrameDone';
 import { useRefresh } from '../../components/useRefresh';
-import { useAir, useConnection, useRefreshAir } from '../../state/air';
+import { useAir, useAirLoading, useRefreshAir } from '../../state/air';
 import { useSettings } from '../../state/settings';
 import type { TabProps } from '../../types/navigation';
 import type { RegionId } from '../../types/region';
@@ -27,7 +27,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const { tone } = useTheme();
   const regionId = useSettings((settings) => settings.regionId);
   const air = useAir(regionId);
-  const loading = useConnection() === 'loading' && !air.band;
+  const loading = useAirLoading(air.band !== null);
   const refresh = useRefresh(useRefreshAir());
   const { contentContainerStyle } = useScrollProps();
   const settled = useFirstFrameDone();

@@ -5,32 +5,57 @@ import { Chip, Chips } from '../../components/Chip';
 import { Choice } from '../../components/Choice';
 import { useWords } from '../../components/language';
 import { Sheet } from '../../components/Sheet';
+import type { TextKey, Translate } from '../../types/language';
 import { REGION_IDS } from '../../types/region';
 import { COST_CEILINGS, COST_TIERS } from '../../types/venue';
 import { AGE_GROUP_IDS, AGE_GROUPS, hasFilters, NO_FILTERS, type Filters } from '../../utils/filters';
 
-interface FilterChipProps<T> {
-  name: string;
-  options: readonly T[];
-  chosen: T[];
-  label: (option: T) => string;
-  detail?: (option: T) => string | undefined;
-  onChange: (chosen: T[]) => void;
+type Kind = Exclude<keyof Filters, 'openNow'>;
+
+interface Option {
+  id: string;
+  label: string;
+  detail?: string;
 }
 
-function FilterChip<T extends string>({
-  name,
-  options,
-  chosen,
-  label,
-  detail,
-  onChange,
-}: FilterChipProps<T>): ReactNode {
+const KINDS: Record<Kind, { name: TextKey; options: (t: Translate) => Option[] }> = {
+  sides: {
+    name: 'filter.setting',
+    options: (t) => (['indoor', 'outdoor'] as const).map((id) => ({ id, label: t(`setting.${id}`) })),
+  },
+  ages: {
+    name: 'filter.age',
+    options: (t) => AGE_GROUP_IDS.map((id) => ({ id, label: t('venue.ages', AGE_GROUPS[id]) })),
+  },
+  regions: {
+    name: 'filter.region',
+    options: (t) => REGION_IDS.map((id) => ({ id, label: t(`region.${id}`) })),
+  },
+  costs: {
+    name: 'filter.cost',
+    options: (t) =>
+      COST_TIERS.map((id) => ({
+        id,
+        label: t(`cost.${id}`),
+        detail: id === 'free' ? undefined : t(`costRange.${id}`, COST_CEILINGS),
+      })),
+  },
+};
+
+interface FilterChipProps {
+  kind: Kind;
+  chosen: string[];
+  onChange: (change: Partial<Filters>) => void;
+}
+
+const FilterChip = memo(function FilterChip({ kind, chosen, onChange }: FilterChipProps): ReactNode {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
-  const summary = chosen.map(label).join(', ');
-  const toggle = (toggled: T): void =>
-    onChange(options.filter((option) => chosen.includes(option) !== (option === toggled)));
+  const name = t(KINDS[kind].name);
+  const options = KINDS[kind].options(t);
+  const summary = options.flatMap(({ id, label }) => (chosen.includes(id) ? label : [])).join(', ');
+  const toggle = (id: string): void =>
+    onChange({ [kind]: chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id] });
 
   return (
     <>
@@ -44,14 +69,14 @@ function FilterChip<T extends string>({
       {open && (
         <Sheet title={name} onClose={() => setOpen(false)}>
           <RowCard>
-            {options.map((option) => (
+            {options.map(({ id, label, detail }) => (
               <Choice
-                key={option}
+                key={id}
                 role="checkbox"
-                title={label(option)}
-                detail={detail?.(option)}
-                checked={chosen.includes(option)}
-                onPress={() => toggle(option)}
+                title={label}
+                detail={detail}
+                checked={chosen.includes(id)}
+                onPress={() => toggle(id)}
               />
             ))}
           </RowCard>
@@ -60,11 +85,10 @@ function FilterChip<T extends string>({
       )}
     </>
   );
-}
+});
 
-interface FilterBarProps {
+interface FilterBarProps extends Pick<FilterChipProps, 'onChange'> {
   filters: Filters;
-  onChange: (change: Partial<Filters>) => void;
 }
 
 export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
@@ -77,35 +101,9 @@ export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBa
         active={filters.openNow}
         onPress={() => onChange({ openNow: !filters.openNow })}
       />
-      <FilterChip
-        name={t('filter.setting')}
-        options={['indoor', 'outdoor'] as const}
-        chosen={filters.sides}
-        label={(side) => t(`setting.${side}`)}
-        onChange={(sides) => onChange({ sides })}
-      />
-      <FilterChip
-        name={t('filter.age')}
-        options={AGE_GROUP_IDS}
-        chosen={filters.ages}
-        label={(age) => t('venue.ages', AGE_GROUPS[age])}
-        onChange={(ages) => onChange({ ages })}
-      />
-      <FilterChip
-        name={t('filter.region')}
-        options={REGION_IDS}
-        chosen={filters.regions}
-        label={(regionId) => t(`region.${regionId}`)}
-        onChange={(regions) => onChange({ regions })}
-      />
-      <FilterChip
-        name={t('filter.cost')}
-        options={COST_TIERS}
-        chosen={filters.costs}
-        label={(tier) => t(`cost.${tier}`)}
-        detail={(tier) => (tier === 'free' ? undefined : t(`costRange.${tier}`, COST_CEILINGS))}
-        onChange={(costs) => onChange({ costs })}
-      />
+      {(Object.keys(KINDS) as Kind[]).map((kind) => (
+        <FilterChip key={kind} kind={kind} chosen={filters[kind]} onChange={onChange} />
+      ))}
       {hasFilters(filters) && (
         <Chip label={t('filter.reset')} icon="close" active={false} onPress={() => onChange(NO_FILTERS)} />
       )}

@@ -24,7 +24,7 @@ import { FilterBar } from './FilterBar';
 import { useVenueRows, type VenueRow } from './useVenueRows';
 import { VenueCard } from './VenueCard';
 
-const SCREENFUL = 6;
+const SCREENFUL = 5;
 
 const rowAt = (rows: VenueRow[], index: number): VenueRow => rows[index] as VenueRow;
 const rowCount = (rows: VenueRow[]): number => rows.length;
@@ -46,6 +46,7 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
   const guidance = guidanceFor(air);
   const [filters, changeFilters] = useFilters();
   const [query, setQuery] = useState('');
+  const [scrolled, setScrolled] = useState(false);
   const rows = useTopFirst(useVenueRows(air.band, filters, query));
   const refresh = useRefresh(() => refreshPlaces(services));
   const list = useRef<VirtualizedList<VenueRow>>(null);
@@ -79,7 +80,9 @@ export function VenueListScreen({ navigation }: TabProps<'VenueList'>): ReactNod
         keyExtractor={byPosition}
         initialNumToRender={SCREENFUL}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        // Few cards exist while the controls are in use, and plenty lie ready once the list moves.
+        windowSize={scrolled ? 7 : 1.5}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
         keyboardDismissMode="on-drag"
         refreshControl={refresh.control}
         ListHeaderComponent={

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme';
-import { useAir, useConnection, useReadings, useRefreshAir } from '../../state/air';
+import { useAir, useRefreshFailed, useReadings, useRefreshAir } from '../../state/air';
 import { useNow } from '../../state/now';
 import type { StackProps } from '../../types/navigation';
 import { bandOf, BANDS, PSI_LEVELS, psiLevelOf } from '../../utils/bands';
@@ -24,7 +24,7 @@ export function TrendsScreen({ navigation, route }: StackProps<'Trends'>): React
   const now = useNow();
   const air = useAir(regionId);
   const readings = useReadings(regionId);
-  const offline = useConnection() === 'failed';
+  const offline = useRefreshFailed();
   const refresh = useRefreshAir();
   const [loading, setLoading] = useState(true);
   useEffect(() => void refresh(regionId).then(() => setLoading(false)), [refresh, regionId]);
