@@ -21,9 +21,8 @@ export function buildServer(outdir: string): void {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // Node keeps the source in memory. Functions keep their names, so that stack traces stay readable.
-    minify: true,
-    keepNames: true,
+    // Node keeps the source in memory. Names are left as they are, so that stack traces stay readable.
+    minifyWhitespace: true,
     lineLimit: 200,
     sourcemap: true,
     sourcesContent: false,

@@ -1,8 +1,8 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import polygons from '../../assets/regions.json';
 import type { FoundRegion, Point, RegionPolygon, Town } from '../types/region';
 import { distanceKm } from './distance';
 import { TOWNS } from './towns';
+import { booleanPointInPolygon } from './turf.shaken';
 
 const ABROAD_BEYOND_KM = 15;
 
