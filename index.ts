@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement, useEffect, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import { connectBackend } from './adapters/backend';
 import { registerBackgroundTask } from './adapters/backgroundTask';
@@ -39,7 +39,11 @@ const services: Services = {
 
 function Root(): ReactNode {
   useEffect(followLaunchLink, []);
-  return createElement(App, { services, textScale: useWindowDimensions().fontScale });
+  return createElement(App, {
+    services,
+    textScale: useWindowDimensions().fontScale,
+    dark: useColorScheme() === 'dark',
+  });
 }
 
 registerBackgroundTask(BackgroundFetch, { run: () => runBackground(services), abort: abortRequests });

@@ -1,5 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { connectBackend } from '../adapters/backend';
 import { deviceClock } from '../adapters/clock';
 import { createLocation } from '../adapters/location';
@@ -54,5 +56,17 @@ const markLanguage = (): void =>
 settingsOf(services).state.subscribe(markLanguage);
 markLanguage();
 
-const textScale = Number(new URLSearchParams(location.search).get('text') ?? 1);
-registerRootComponent(() => <App services={services} textScale={textScale} />);
+/** The preview page sets the text size and the look through the address. */
+function Root(): ReactNode {
+  const query = new URLSearchParams(location.search);
+  const scheme = useColorScheme();
+  return (
+    <App
+      services={services}
+      textScale={Number(query.get('text') ?? 1)}
+      dark={(query.get('look') ?? scheme) === 'dark'}
+    />
+  );
+}
+
+registerRootComponent(Root);

@@ -1,5 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { StatusBar } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { useWords, WordsContext, wordsIn } from './components/language';
@@ -42,11 +42,11 @@ interface AppProps {
   services: Services;
   /** The system's text size setting: 1 is the default. */
   textScale: number;
+  /** The system is in its dark look. */
+  dark: boolean;
 }
 
-export function App({ services, textScale }: AppProps): ReactNode {
-  const dark = useColorScheme() === 'dark';
-
+export function App({ services, textScale, dark }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <ThemeContext value={dark ? THEMES.dark : THEMES.light}>

@@ -65,6 +65,10 @@ test('the preview page drives the app, its alerts, its widgets and its mail', as
   // react-content-loader passes a phone-only prop to the DOM, which React reports in development.
   expect(errors.filter((error) => !error.includes('collapsable'))).toEqual([]);
 
+  await press('Dark');
+  await expect(app.getByRole('tablist')).toHaveCSS('background-color', 'rgb(26, 43, 49)', {
+    timeout: 60_000,
+  });
   await press('Failing');
   await expect(app.getByText("Couldn't refresh air data")).toBeVisible();
   const underAnotherName = await request.get(`${dev}/dev/state`, { headers: { Host: 'elsewhere.example' } });

@@ -104,13 +104,7 @@ function Preview({ first }: { first: Seen }): ReactNode {
           </div>
         </Panel>
       </div>
-      <iframe
-        ref={frame}
-        title="Kiteday"
-        src={`/app?text=${text}`}
-        width={width}
-        style={{ colorScheme: scheme }}
-      />
+      <iframe ref={frame} title="Kiteday" src={`/app?text=${text}&look=${scheme}`} width={width} />
       <div className="column">
         <Tray onOpen={() => app()?.phone?.followLink(HOME_LINK)} onPermission={() => change({})} />
         <Inbox mail={state.mail} down={state.mailDown} onDown={(mailDown) => change({ mailDown })} />
