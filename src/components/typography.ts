@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import type { Language } from '../types/language';
+import { LATIN_FONTS, TAMIL_FONTS } from '../utils/fonts';
 
 type Weight = 'regular' | 'bold' | 'heavy';
 
@@ -20,13 +21,13 @@ const VARIANTS = {
 
 export type Variant = keyof typeof VARIANTS;
 
-export const NUMBER_FONT = 'Nunito-ExtraBold';
+export const NUMBER_FONT = LATIN_FONTS.number;
 
 const LATIN = {
   size: 1,
   leading: 0,
-  regular: { fontFamily: 'Nunito-Medium' },
-  bold: { fontFamily: 'Nunito-Bold' },
+  regular: { fontFamily: LATIN_FONTS.regular },
+  bold: { fontFamily: LATIN_FONTS.bold },
   heavy: { fontFamily: NUMBER_FONT },
 };
 
@@ -38,9 +39,9 @@ const SCRIPTS: Record<Language, { size: number; leading: number } & Record<Weigh
   ta: {
     size: 0.9,
     leading: 0.25,
-    regular: { fontFamily: 'NotoSansTamil-Regular' },
-    bold: { fontFamily: 'NotoSansTamil-Bold' },
-    heavy: { fontFamily: 'NotoSansTamil-Bold' },
+    regular: { fontFamily: TAMIL_FONTS.regular },
+    bold: { fontFamily: TAMIL_FONTS.bold },
+    heavy: { fontFamily: TAMIL_FONTS.bold },
   },
 };
 

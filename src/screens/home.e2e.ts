@@ -57,6 +57,9 @@ test('a reading from two hours ago is marked out of date', async ({ phone, publi
   await phone.open();
   await expect(phone.alert(STALE)).toContainText('2 hours ago');
   await expect(phone.text('Based on the reading from 1 pm.')).toHaveCount(2);
+  await expect(phone.button('East 20 Normal (1 pm)')).toBeVisible();
+  await phone.tab('Places');
+  await expect(phone.cards().first()).toContainText('Central: Normal (1 pm)');
 });
 
 test('past six hours the gauge is grey and nothing advises going out', async ({ page, phone, publish }) => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { at } from '../../test/support/fixtures';
 import { LANGUAGES } from '../types/language';
 import { airAt } from './air';
 import { BAND_LOOK } from './bandLook';
@@ -6,8 +7,6 @@ import { buildGlance, glanceEntryAt } from './glance';
 import { guidanceFor } from './guidance';
 import { DAY, HOUR, MINUTE, toSingaporeIso } from './time';
 import { translator } from './translate';
-
-const at = (time, day = '09') => Date.parse(`2027-01-${day}T${time}:00+08:00`);
 
 const reading = (taken, pm25OneHour, psi24h) => ({
   regionId: 'central',
@@ -69,9 +68,9 @@ test('a 09:00 reading warns after 10:30 and greys after 15:00 though the app nev
 test('adds the date once midnight has passed in Singapore', () => {
   const snapshot = glance({ readings: [reading(at('23:00'), 20, 40)], now: at('23:05') });
   expect(glanceEntryAt(snapshot, at('23:59')).updated).toBe('Updated 11 pm');
-  expect(glanceEntryAt(snapshot, at('00:01', '10')).updated).toBe('Updated 9 Jan, 11 pm');
-  expect(glanceEntryAt(snapshot, at('00:01', '10')).warning).toBeUndefined();
-  expect(glanceEntryAt(snapshot, at('23:05', '16')).footer).toBe('9 Jan, 11 pm');
+  expect(glanceEntryAt(snapshot, at('00:01', '2027-01-10')).updated).toBe('Updated 9 Jan, 11 pm');
+  expect(glanceEntryAt(snapshot, at('00:01', '2027-01-10')).warning).toBeUndefined();
+  expect(glanceEntryAt(snapshot, at('23:05', '2027-01-16')).footer).toBe('9 Jan, 11 pm');
 });
 
 test("labels the time as Singapore's on a phone in another zone", () => {

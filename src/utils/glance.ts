@@ -3,6 +3,7 @@ import type { Language } from '../types/language';
 import type { Reading } from '../types/reading';
 import type { RegionId } from '../types/region';
 import { airAt } from './air';
+import { LATIN_FONTS, TAMIL_FONTS } from './fonts';
 import { formatMoment, withZone } from './formatTime';
 import { EXPIRED_AFTER, isFromFuture, STALE_AFTER } from './freshness';
 import { glanceLook } from './glanceLook';
@@ -22,8 +23,6 @@ interface GlanceInput {
 }
 
 const MEASURE = 'PM2.5';
-const LATIN_FONTS = { regular: 'Nunito-Medium', bold: 'Nunito-Bold', number: 'Nunito-ExtraBold' };
-const TAMIL_FONTS = { ...LATIN_FONTS, regular: 'NotoSansTamil-Regular', bold: 'NotoSansTamil-Bold' };
 
 /**
  * The whole future of the newest reading, so that widgets age while the app is not running.

@@ -5,7 +5,7 @@ import { signInCodeOf } from '../../src/state/signInCode';
 import { syncOf } from '../../src/state/sync';
 import { startTestBackend } from './backend';
 import { at } from './fixtures';
-import { mailedCode } from './mail';
+import { newestCode } from '../server/support/client';
 import { memoryDisk, memoryTray } from './memory';
 
 /**
@@ -63,9 +63,11 @@ export class HeadlessPhone {
   /** Signs in by a real e-mailed code, then syncs once. */
   async signIn(email) {
     expect(await signInCodeOf(this.services).request(email)).toMatchObject({ ok: true });
-    expect(await accountOf(this.services).signIn(email, mailedCode(this.backend))).toMatchObject({
-      ok: true,
-    });
+    expect(await accountOf(this.services).signIn(email, newestCode(this.backend.inbox, email))).toMatchObject(
+      {
+        ok: true,
+      },
+    );
     await syncOf(this.services).now();
   }
 }

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { mailedCode } from './mail';
+import { newestCode } from '../server/support/client';
 
 /** The app in one browser profile, with what a person and their phone's system can do to it. */
 export class Phone {
@@ -64,7 +64,7 @@ export class Phone {
   foreground = () => this.page.evaluate((offset) => window.phone.wake(offset), this.backend.clock.offset());
   runBackground = () => this.page.evaluate(() => window.phone.runBackground());
 
-  mailedCode = () => mailedCode(this.backend);
+  mailedCode = () => newestCode(this.backend.inbox, this.backend.inbox.messages().at(-1).to);
 
   async askForCode(email) {
     await this.tab('Air');

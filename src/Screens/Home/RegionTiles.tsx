@@ -8,7 +8,7 @@ import { radius, space, useTheme } from '../../components/theme';
 import { useTextScale } from '../../components/typography';
 import { useAir } from '../../state/air';
 import { REGION_IDS, type RegionId } from '../../types/region';
-import { formatTime } from '../../utils/formatTime';
+import { formatBand } from '../../utils/bandText';
 
 interface RegionTileProps {
   regionId: RegionId;
@@ -18,7 +18,8 @@ interface RegionTileProps {
 
 function RegionTile({ regionId, current, onPress }: RegionTileProps): ReactNode {
   const { t } = useWords();
-  const { reading, band, freshness } = useAir(regionId);
+  const air = useAir(regionId);
+  const { reading, band } = air;
   const { tint, text } = useTheme().tone(band);
   const paint = { flexBasis: 88 * useTextScale(), backgroundColor: tint, borderColor: current ? text : tint };
   return (
@@ -31,8 +32,7 @@ function RegionTile({ regionId, current, onPress }: RegionTileProps): ReactNode 
         </Text>
       </View>
       <Text variant="caption" centred style={{ color: text }}>
-        {t(`band.${band ?? 'Unknown'}`)}
-        {freshness === 'stale' && ` (${formatTime(t, Date.parse(reading.timestamp))})`}
+        {formatBand(t, air)}
       </Text>
     </Tappable>
   );

@@ -3,7 +3,7 @@ import { BandPill } from '../../components/Band';
 import { useWords } from '../../components/language';
 import { useAir } from '../../state/air';
 import type { Venue } from '../../types/venue';
-import { formatTime } from '../../utils/formatTime';
+import { formatBand } from '../../utils/bandText';
 import { venueWarning } from '../../utils/guidance';
 
 /** The air in the venue's own region, which may differ from the user's. */
@@ -13,10 +13,6 @@ export function VenueAir({ venue, onlyWarning }: { venue: Venue; onlyWarning?: b
   const warning = venueWarning(venue, air);
   if (onlyWarning && !warning) return null;
 
-  let label = t('venueAir.label', {
-    region: t(`region.${venue.regionId}`),
-    band: t(`band.${air.band ?? 'Unknown'}`),
-  });
-  if (air.freshness === 'stale') label += ` (${formatTime(t, Date.parse(air.reading.timestamp))})`;
+  const label = t('venueAir.label', { region: t(`region.${venue.regionId}`), band: formatBand(t, air) });
   return <BandPill band={air.band} label={warning ? `${label} · ${t(warning)}` : label} />;
 }
